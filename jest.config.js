@@ -1,0 +1,20 @@
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  // The React Native export condition resolves axios to its browser build, which has no
+  // http adapter.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['\\.android\\.test\\.'],
+    },
+    { ...sharedOptions, preset: 'jest-expo/android', testMatch: ['**/*.android.test.ts?(x)'] },
+  ],
+};

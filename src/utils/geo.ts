@@ -1,0 +1,20 @@
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Great-circle distance by the haversine formula. */
+export function calculateDistanceM(from: Coordinate, to: Coordinate): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+}
