@@ -1,0 +1,61 @@
+"""The production app with stand-ins, the /dev routes and the jobs in one process."""
+
+from pathlib import Path
+
+import uvicorn
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import SecretStr
+
+from dev.clock_storage import load_clock_offset
+from dev.databases import DEFAULT_DATABASE_URL
+from dev.fakes import AdjustableClock, RecordingSmsSender
+from dev.jobs import DEV_JOBS
+from dev.router import create_dev_router
+from dev.seed.steps import seed_database
+from dev.seed.users import COMMUTER_PHONE, EMPTY_ACCOUNT_PHONE
+from gilmoa.config import Secret, Settings
+from gilmoa.context import AppContext, Dependencies
+from gilmoa.main import create_app
+from gilmoa.worker import create_scheduler
+
+
+class DevSettings(Settings):
+    database_url: str = DEFAULT_DATABASE_URL
+    session_secret: Secret = SecretStr("development-only-session-secret-value")
+    phone_hash_secret: Secret = SecretStr("development-only-phone-hash-secret-value")
+    media_directory: Path = Path(__file__).parent.parent / ".media"
+    sms_hourly_limit_per_address: int = 10_000
+
+
+async def serve_dev_app(settings: Settings) -> None:
+    clock = AdjustableClock()
+    sms_sender = RecordingSmsSender()
+    app = create_app(settings, Dependencies(clock=clock, sms_sender=sms_sender))
+    app.include_router(create_dev_router(clock=clock, sms_sender=sms_sender))
+    # The browser preview is served from another port of the same machine.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+
+    context: AppContext = app.state.context
+    async with context.session_factory.begin() as session:
+        clock.offset = await load_clock_offset(session)
+    await seed_database(context)
+    create_scheduler(context, DEV_JOBS).start()
+
+    print_startup_message(settings)
+    config = uvicorn.Config(app, host=settings.host, port=settings.port, log_level="warning")
+    await uvicorn.Server(config).serve()
+
+
+def print_startup_message(settings: Settings) -> None:
+    api_url = f"http://{settings.host}:{settings.port}"
+    lines = [
+        f"API: {api_url}",
+        f"Test logins: {COMMUTER_PHONE} (a month of trips), {EMPTY_ACCOUNT_PHONE} (empty)",
+        f"Sign-in code: shown in the app's dev panel and at {api_url}/dev/sms/PHONE",
+    ]
+    print("\n".join(lines), flush=True)

@@ -1,0 +1,23 @@
+"""Fills an empty database with sample data, through the production services."""
+
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy import exists, select
+
+from dev.seed.context import SeedContext
+from dev.seed.users import seed_users
+from gilmoa.context import AppContext
+from gilmoa.users.models import User
+
+# In dependency order: the transit network before trips, earning before spending.
+SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = []
+
+
+async def seed_database(context: AppContext) -> None:
+    now = context.dependencies.clock.now()
+    async with context.session_factory.begin() as session:
+        if await session.scalar(select(exists(User.id))):
+            return
+        seed_context = SeedContext(context, session, await seed_users(session, now=now), now)
+        for seed_step in SEED_STEPS:
+            await seed_step(seed_context)

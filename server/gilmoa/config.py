@@ -1,0 +1,51 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Annotated, Literal, TypeVar
+
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Secret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_pool_size: int = Field(default=20, ge=1)
+
+
+class Settings(DatabaseSettings):
+    session_secret: Secret
+    # Changing it makes every phone number count as new for the invite bonus.
+    phone_hash_secret: Secret
+    media_directory: Path
+    host: str = "127.0.0.1"
+    port: int = 8000
+    # Mobile carriers put many subscribers behind one address.
+    sms_hourly_limit_per_address: int = Field(default=60, ge=1)
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: str
+    sms_gateway_domain: str
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Return the settings, or exit with one line that names each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

@@ -1,0 +1,23 @@
+"""Every background job. A job is a function of `now` and is safe to run twice or concurrently."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from gilmoa.auth.jobs import delete_expired_auth_records
+from gilmoa.context import AppContext
+
+
+@dataclass(frozen=True)
+class Job:
+    function: Callable[[AppContext, datetime], Awaitable[None]]
+    interval: timedelta
+
+
+JOBS = [
+    Job(delete_expired_auth_records, timedelta(hours=1)),
+]
+
+
+async def run_job(context: AppContext, job: Job) -> None:
+    await job.function(context, context.dependencies.clock.now())

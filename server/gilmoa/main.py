@@ -1,0 +1,55 @@
+"""The app factory and the production entry point of the API: `python -m gilmoa.main`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import uvicorn
+from fastapi import FastAPI
+
+from gilmoa.body_limit import BodyLimitMiddleware
+from gilmoa.config import Settings, load_settings
+from gilmoa.context import Dependencies, create_context
+from gilmoa.database import require_database
+from gilmoa.error_handlers import ErrorBody, add_error_handlers
+from gilmoa.production import create_production_dependencies
+from gilmoa.routers import ROUTERS
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.context.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a context, which is all that the OpenAPI export needs."""
+    app = FastAPI(
+        title="Gilmoa API",
+        version="1.0.0",
+        openapi_url=None,
+        lifespan=manage_resources,
+        responses={"4XX": {"model": ErrorBody, "description": "Refused request"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.add_middleware(BodyLimitMiddleware, upload_limits_mb={})
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
+    app = create_api()
+    app.state.context = create_context(settings, dependencies)
+    return app
+
+
+def main() -> None:
+    settings = load_settings(Settings)
+    dependencies = create_production_dependencies()
+    require_database(settings.database_url)
+    uvicorn.run(create_app(settings, dependencies), host=settings.host, port=settings.port)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,8 @@
+"""The complete schema, for Alembic. Importing a models module registers its tables."""
+
+import gilmoa.auth.models
+import gilmoa.ledger.models
+import gilmoa.users.models
+from gilmoa.database import Base
+
+metadata = Base.metadata

@@ -1,0 +1,52 @@
+"""The production entry point of the background jobs: `python -m gilmoa.worker`."""
+
+import asyncio
+import logging
+import signal
+from collections.abc import Sequence
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from gilmoa.config import Settings, load_settings
+from gilmoa.context import AppContext, create_context
+from gilmoa.database import require_database
+from gilmoa.jobs import JOBS, Job, run_job
+from gilmoa.production import create_production_dependencies
+
+
+def create_scheduler(context: AppContext, jobs: Sequence[Job]) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in jobs:
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=(context, job),
+            name=job.function.__name__,
+            seconds=job.interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+        )
+    return scheduler
+
+
+async def run_worker(context: AppContext) -> None:
+    stop_requested = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
+    scheduler = create_scheduler(context, JOBS)
+    scheduler.start()
+    await stop_requested.wait()
+    scheduler.shutdown()
+    await context.engine.dispose()
+
+
+def main() -> None:
+    logging.basicConfig(level=logging.WARNING)
+    settings = load_settings(Settings)
+    dependencies = create_production_dependencies()
+    require_database(settings.database_url)
+    asyncio.run(run_worker(create_context(settings, dependencies)))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,138 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE SCHEMA route_data")
+    op.create_table(
+        "phone_verifications",
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("code_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wrong_code_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_phone_verifications")),
+    )
+    op.create_table(
+        "sms_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("address_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_requests")),
+    )
+    op.create_index(
+        op.f("ix_sms_requests_address_hash_created_at"),
+        "sms_requests",
+        ["address_hash", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sms_requests_phone_hash_created_at"),
+        "sms_requests",
+        ["phone_hash", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "grade",
+            sa.Enum("A", "B", "C", "D", name="grade", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("points_balance", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "points_balance >= 0", name=op.f("ck_users_points_balance_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invited_by"], ["users.id"], name=op.f("fk_users_invited_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_users_invite_code")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(op.f("ix_users_invited_by"), "users", ["invited_by"], unique=False)
+    op.create_table(
+        "point_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "tripBase",
+                "gradeBonus",
+                "distanceBonus",
+                "tripReversal",
+                "quizPrize",
+                "post",
+                "postReversal",
+                "postRestoration",
+                "comment",
+                "commentReversal",
+                "commentRestoration",
+                "inviterBonus",
+                "inviteeBonus",
+                "eventReward",
+                "redemption",
+                "redemptionRefund",
+                name="pointentrykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_point_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_point_entries")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_point_entries_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_point_entries_user_id_created_at_id"),
+        "point_entries",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
+    op.drop_table("point_entries")
+    op.drop_index(op.f("ix_users_invited_by"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sms_requests_phone_hash_created_at"), table_name="sms_requests")
+    op.drop_index(op.f("ix_sms_requests_address_hash_created_at"), table_name="sms_requests")
+    op.drop_table("sms_requests")
+    op.drop_table("phone_verifications")
+    op.execute("DROP SCHEMA route_data")
