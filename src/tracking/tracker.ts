@@ -1,6 +1,8 @@
 import type { PermissionSnapshot } from '../services/permissions';
+import type { PendingTrip } from '../services/trackBuffer';
 import type { Unsubscribe } from '../utils/createEmitter';
-import type { Coordinate } from '../utils/geo';
+
+export type { PendingTrip };
 
 /** When several reasons apply, the first of this list is reported. */
 export type TrackingOffReason = 'signedOut' | 'paused' | 'locationPermission' | 'locationService';
@@ -9,21 +11,6 @@ export type TrackingState =
   | { status: 'off'; reason: TrackingOffReason }
   | { status: 'idle' }
   | { status: 'recording'; startMs: number };
-
-/** A finished trip that the server has not scored yet. */
-export interface PendingTrip {
-  id: string;
-  startMs: number;
-  endMs: number;
-  /** The phone's estimate; the server computes the final distance. */
-  distanceKm: number;
-  endCoordinate: Coordinate;
-  /** At most 64 coordinates, for a thumbnail. */
-  route: Coordinate[];
-  isCyclingDominant: boolean;
-  /** The server's message if it refused the upload permanently. Such a trip is not retried. */
-  refusalMessage: string | null;
-}
 
 /** Each field keeps its identity until its value changes, so it can be selected on its own. */
 export interface TrackerSnapshot {
@@ -50,8 +37,10 @@ export interface Tracker {
   setUserId(userId: string | null): Promise<void>;
   /** Pausing ends the trip in progress. The setting survives a restart. */
   setPaused(isPaused: boolean): Promise<void>;
-  /** Re-reads the permissions, evaluates the timeouts and starts an upload in the background. */
+  /** For the foreground: does what `tick` does, restarts the sources and retries uploads at once. */
   refresh(): Promise<void>;
+  /** Re-reads the permissions, evaluates the timeouts and starts an upload if a retry is due. */
+  tick(): Promise<void>;
   /** Resolves when the attempt ends; trips that failed to upload stay in `pendingTrips`. */
   uploadPendingTrips(): Promise<void>;
   discardPendingTrip(tripId: string): Promise<void>;

@@ -1,0 +1,77 @@
+import type { Activity } from '../../services/motionSource';
+import type { TrackPoint } from '../../services/trackBuffer';
+
+/** The stretch of the draft that is, or may become, a trip. */
+export interface Movement {
+  startMs: number;
+  /** Where the trip would end if nothing moved again: the tail after it is trimmed. */
+  endMs: number;
+  lastMovingMs: number;
+  /** True from a moving fix until the vehicle first stands still. */
+  isRolling: boolean;
+  distanceM: number;
+  fixCount: number;
+  /** `DetectorState.cyclingLeadMs` at the first moving fix and at `endMs`. */
+  startCyclingLeadMs: number;
+  endCyclingLeadMs: number;
+}
+
+/** Plain JSON of bounded size, persisted after every step. */
+export interface DetectorState {
+  /** The latest instant of any event. */
+  nowMs: number;
+  lastPoint: TrackPoint | null;
+  /** A fix far from `lastPoint`, held until the next fix confirms or contradicts it. */
+  heldPoint: TrackPoint | null;
+  /** Fixes about 10 s apart that cover the last minute, oldest first. */
+  checkpoints: TrackPoint[];
+  /** Where the current standstill began. */
+  stopPoint: TrackPoint | null;
+  /** The last fix at a standstill, to which a movement is backfilled. */
+  lastStationaryMs: number | null;
+  aboveStartSpeedSinceMs: number | null;
+
+  activity: Activity;
+  activitySinceMs: number;
+  /** Total time spent `cycling` minus total time spent `inVehicle`. */
+  cyclingLeadMs: number;
+  /** When there was evidence of a ride since `lastPoint`, without a usable fix. */
+  blindRide: { startMs: number; endMs: number } | null;
+
+  /** When active sampling began; null while idle. */
+  wakeMs: number | null;
+  /** True once a start rule has been met. */
+  isRecording: boolean;
+  movement: Movement | null;
+}
+
+export const INITIAL_DETECTOR_STATE: DetectorState = {
+  nowMs: 0,
+  lastPoint: null,
+  heldPoint: null,
+  checkpoints: [],
+  stopPoint: null,
+  lastStationaryMs: null,
+  aboveStartSpeedSinceMs: null,
+  activity: 'unknown',
+  activitySinceMs: 0,
+  cyclingLeadMs: 0,
+  blindRide: null,
+  wakeMs: null,
+  isRecording: false,
+  movement: null,
+};
+
+/** The part of the draft that forms a trip, if it meets the minimums. */
+export interface TripRange {
+  startMs: number;
+  endMs: number;
+  isCyclingDominant: boolean;
+}
+
+/** The result of one event. The rule functions build it up on a private copy of the state. */
+export interface DetectorStep {
+  state: DetectorState;
+  acceptedPoints: TrackPoint[];
+  closedRanges: TripRange[];
+}

@@ -1,0 +1,159 @@
+import type { TrackPoint } from '../../services/trackBuffer';
+import { calculateDistanceM } from '../../utils/geo';
+import type { DetectorState, DetectorStep, Movement } from './detectorState';
+import { addCheckpoint, estimateSpeedKmh, hasStartDisplacement, isRideGap } from './motion';
+import { calculateTravelledM, isPrecise } from './segment';
+import {
+  MANEUVER_DURATION_MS,
+  MAX_TRIP_DURATION_MS,
+  MAX_TRIP_FIX_COUNT,
+  MOVING_SPEED_KMH,
+  SILENCE_TIMEOUT_MS,
+  START_DURATION_MS,
+  START_SPEED_KMH,
+  STATIONARY_SPEED_KMH,
+  STATIONARY_TIMEOUT_MS,
+} from './thresholds';
+
+/** A phone at rest reports speeds above 3 km/h now and then, but stays inside this radius. */
+const STOP_RADIUS_M = 20;
+
+export function isOnFoot({ activity }: DetectorState): boolean {
+  return activity === 'walking' || activity === 'running';
+}
+
+/** Ends the movement, reports it if it was a trip, and returns to idle sampling. */
+export function closeMovement({ state, closedRanges }: DetectorStep): void {
+  const { movement } = state;
+  if (movement && state.isRecording) {
+    closedRanges.push({
+      startMs: movement.startMs,
+      endMs: movement.endMs,
+      isCyclingDominant: movement.endCyclingLeadMs > movement.startCyclingLeadMs,
+    });
+  }
+  state.movement = null;
+  state.isRecording = false;
+  state.wakeMs = null;
+  state.lastStationaryMs = null;
+}
+
+/** Returns the instant at which a movement first seen at `timestampMs` began. */
+export function getBackfillStartMs(state: DetectorState, timestampMs: number): number {
+  const recentInstantsMs = [state.lastStationaryMs, state.lastPoint?.timestampMs ?? null].filter(
+    (instantMs) => instantMs !== null && timestampMs - instantMs <= MANEUVER_DURATION_MS,
+  );
+  return recentInstantsMs[0] ?? timestampMs;
+}
+
+function createMovement(state: DetectorState, startMs: number): Movement {
+  return {
+    startMs,
+    endMs: startMs,
+    lastMovingMs: startMs,
+    isRolling: true,
+    distanceM: 0,
+    fixCount: 0,
+    startCyclingLeadMs: state.cyclingLeadMs,
+    endCyclingLeadMs: state.cyclingLeadMs,
+  };
+}
+
+function updateStop(state: DetectorState, point: TrackPoint, speedKmh: number): void {
+  const { stopPoint } = state;
+  const isStationary = speedKmh < STATIONARY_SPEED_KMH;
+  if (stopPoint) {
+    const radiusM = STOP_RADIUS_M + (stopPoint.accuracyM ?? 0) + (point.accuracyM ?? 0);
+    if (calculateDistanceM(stopPoint, point) > radiusM) state.stopPoint = null;
+  }
+  if (isStationary) {
+    state.stopPoint ??= point;
+    state.lastStationaryMs = point.timestampMs;
+  }
+}
+
+/** Extends the trip over slow driving, which ends at a standstill; a walk away from it does not. */
+function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number): void {
+  const { movement } = state;
+  if (!movement || !isPrecise(point)) return;
+  const isStationary = speedKmh < STATIONARY_SPEED_KMH;
+  const isManeuvering =
+    movement.isRolling && point.timestampMs - movement.lastMovingMs <= MANEUVER_DURATION_MS;
+  const hasCrawled = state.activity === 'inVehicle' && state.stopPoint === point;
+  if (isStationary && (isManeuvering || hasCrawled)) {
+    movement.endMs = point.timestampMs;
+    movement.endCyclingLeadMs = state.cyclingLeadMs;
+  }
+  movement.isRolling = isManeuvering && !isStationary;
+}
+
+function followMovingFix(state: DetectorState, point: TrackPoint, startMs: number): void {
+  const movement = (state.movement ??= createMovement(state, startMs));
+  movement.endMs = point.timestampMs;
+  movement.lastMovingMs = point.timestampMs;
+  movement.endCyclingLeadMs = state.cyclingLeadMs;
+  movement.isRolling = true;
+  state.stopPoint = null;
+  state.wakeMs ??= point.timestampMs;
+}
+
+function applyStartRules(state: DetectorState, point: TrackPoint, speedKmh: number): void {
+  state.aboveStartSpeedSinceMs =
+    speedKmh > START_SPEED_KMH ? (state.aboveStartSpeedSinceMs ?? point.timestampMs) : null;
+  const hasHeldStartSpeed =
+    point.timestampMs - (state.aboveStartSpeedSinceMs ?? Infinity) >= START_DURATION_MS;
+  if (state.movement && (hasHeldStartSpeed || hasStartDisplacement(state, point))) {
+    state.isRecording = true;
+    state.wakeMs ??= point.timestampMs;
+  }
+}
+
+function splitOversizedTrip(step: DetectorStep, point: TrackPoint): void {
+  const { state } = step;
+  const { movement, isRecording, wakeMs } = state;
+  if (!movement) return;
+  const isOversized =
+    point.timestampMs - movement.startMs > MAX_TRIP_DURATION_MS ||
+    movement.fixCount >= MAX_TRIP_FIX_COUNT;
+  if (!isOversized) return;
+  closeMovement(step);
+  Object.assign(state, { isRecording, wakeMs, movement: createMovement(state, movement.endMs) });
+}
+
+/** Applies a fix that passed the filters. */
+export function acceptPoint(step: DetectorStep, point: TrackPoint): void {
+  const { state } = step;
+  const { lastPoint } = state;
+  const silenceMs = point.timestampMs - (lastPoint?.timestampMs ?? point.timestampMs);
+  if (silenceMs > SILENCE_TIMEOUT_MS) state.checkpoints = [];
+
+  const speedKmh = estimateSpeedKmh(state, point);
+  const isMoving = speedKmh > MOVING_SPEED_KMH;
+  const endsRideGap = isRideGap(state, point, isMoving);
+  if (silenceMs >= STATIONARY_TIMEOUT_MS && !endsRideGap) {
+    if (state.movement) closeMovement(step);
+    state.stopPoint = null;
+    state.aboveStartSpeedSinceMs = null;
+  }
+  splitOversizedTrip(step, point);
+
+  if (lastPoint && endsRideGap) {
+    followMovingFix(state, point, lastPoint.timestampMs);
+  } else if (isMoving) {
+    followMovingFix(state, point, getBackfillStartMs(state, point.timestampMs));
+  }
+  if (!isMoving) {
+    updateStop(state, point, speedKmh);
+    followSlowFix(state, point, speedKmh);
+  }
+  applyStartRules(state, point, speedKmh);
+
+  if (state.movement && lastPoint && lastPoint.timestampMs >= state.movement.startMs) {
+    state.movement.distanceM += calculateTravelledM(lastPoint, point);
+    state.movement.fixCount += 1;
+  }
+  state.checkpoints = addCheckpoint(state.checkpoints, point);
+  state.lastPoint = point;
+  state.blindRide = null;
+  step.acceptedPoints.push(point);
+}

@@ -1,0 +1,54 @@
+import type { DetectorState, DetectorStep } from './detectorState';
+import { closeMovement, isOnFoot } from './movement';
+import { isPrecise } from './segment';
+import {
+  FALSE_WAKE_TIMEOUT_MS,
+  SILENCE_TIMEOUT_MS,
+  START_DURATION_MS,
+  STATIONARY_TIMEOUT_MS,
+  UNDERGROUND_EXTENSION_MS,
+  WALKING_TIMEOUT_MS,
+} from './thresholds';
+
+function hasStoodStill(state: DetectorState): boolean {
+  const { stopPoint, lastPoint, nowMs } = state;
+  if (!stopPoint || !lastPoint) return false;
+  const sinceMs = Math.max(stopPoint.timestampMs, state.wakeMs ?? 0);
+  const isObserved =
+    isPrecise(lastPoint) && lastPoint.timestampMs - sinceMs >= STATIONARY_TIMEOUT_MS;
+  // A train that leaves a station for a tunnel also has a last speed of 0.
+  const mayBeRiding = state.activity === 'inVehicle' || state.blindRide !== null;
+  return isObserved || (!mayBeRiding && nowMs - sinceMs >= STATIONARY_TIMEOUT_MS);
+}
+
+function hasWalkedAway(state: DetectorState): boolean {
+  if (!isOnFoot(state)) return false;
+  const sinceMs = Math.max(state.activitySinceMs, state.movement?.lastMovingMs ?? 0);
+  // A ride that ends without signal waits for the first usable fix after it.
+  const hasSignal = (state.lastPoint?.timestampMs ?? 0) >= sinceMs;
+  return state.nowMs - sinceMs >= (hasSignal ? WALKING_TIMEOUT_MS : UNDERGROUND_EXTENSION_MS);
+}
+
+/** Closes a trip that nothing has extended for an hour, whatever the next event says. */
+export function applySilenceTimeout(step: DetectorStep): void {
+  const { movement, wakeMs, nowMs } = step.state;
+  const lastProgressMs = movement?.endMs ?? wakeMs;
+  if (lastProgressMs !== null && nowMs - lastProgressMs > SILENCE_TIMEOUT_MS) closeMovement(step);
+}
+
+/** Applies the rules that depend on elapsed time, at `state.nowMs`. */
+export function applyTimeouts(step: DetectorStep): void {
+  const { state } = step;
+  const { nowMs, wakeMs, movement } = state;
+  if (state.isRecording) {
+    if (hasStoodStill(state) || hasWalkedAway(state)) closeMovement(step);
+    return;
+  }
+  if (movement && nowMs - movement.lastMovingMs >= FALSE_WAKE_TIMEOUT_MS) state.movement = null;
+  if (wakeMs === null) return;
+  if (state.activity === 'inVehicle' && nowMs - state.activitySinceMs >= START_DURATION_MS) {
+    state.isRecording = true;
+  } else if (nowMs - wakeMs >= FALSE_WAKE_TIMEOUT_MS) {
+    state.wakeMs = null;
+  }
+}
