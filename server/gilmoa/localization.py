@@ -18,6 +18,10 @@ class LocalizedText:
     def render(self, language: Language, **values: object) -> str:
         return (self.ko if language == "ko" else self.en).format(**values)
 
+    def format(self, **values: object) -> "LocalizedText":
+        """Fill the templates of all languages, for text that is stored."""
+        return LocalizedText(en=self.render("en", **values), ko=self.render("ko", **values))
+
 
 def get_request_language(connection: HTTPConnection) -> Language:
     is_korean = connection.headers.get("accept-language", "").lower().startswith("ko")

@@ -64,6 +64,91 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_invited_by"), "users", ["invited_by"], unique=False)
     op.create_table(
+        "event_news_consents",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_event_news_consents_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_event_news_consents")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "announcement",
+                "community",
+                "coupon",
+                "event",
+                "invite",
+                "quiz",
+                "support",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("title_ko", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column("body_ko", sa.Text(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "inbox",
+                "invite",
+                "pointHistory",
+                "quiz",
+                "coupon",
+                "event",
+                "post",
+                "supportTicket",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_notifications_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_notifications_announcement_key",
+        "notifications",
+        ["idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("user_id IS NULL"),
+    )
+    op.create_table(
         "point_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -122,13 +207,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "notification_reads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_reads_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_reads_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "notification_id", name=op.f("pk_notification_reads")),
+    )
+    op.create_index(
+        op.f("ix_notification_reads_notification_id"),
+        "notification_reads",
+        ["notification_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_notification_reads_notification_id"), table_name="notification_reads")
+    op.drop_table("notification_reads")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
     op.drop_table("point_entries")
+    op.drop_index(
+        "uq_notifications_announcement_key",
+        table_name="notifications",
+        postgresql_where=sa.text("user_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_table("event_news_consents")
     op.drop_index(op.f("ix_users_invited_by"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_sms_requests_phone_hash_created_at"), table_name="sms_requests")
