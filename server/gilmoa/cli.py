@@ -1,14 +1,24 @@
 """Administration commands: `python -m gilmoa.cli --help`."""
 
+import asyncio
 import json
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from pathlib import Path
+from typing import Annotated
 
 import typer
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from gilmoa.clock import SystemClock
 from gilmoa.config import DatabaseSettings, load_settings
-from gilmoa.database import require_database
+from gilmoa.database import create_engine, create_session_factory, require_database
 from gilmoa.main import create_api
 from gilmoa.migration import migrate_database
+from gilmoa.transit.errors import TransitFileError
+from gilmoa.transit.files import read_transit_file
+from gilmoa.transit.layers import TransitLevel
+from gilmoa.transit.service import replace_import
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
@@ -17,6 +27,16 @@ def load_database_settings() -> DatabaseSettings:
     settings = load_settings(DatabaseSettings)
     require_database(settings.database_url)
     return settings
+
+
+@asynccontextmanager
+async def begin_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSession]:
+    engine = create_engine(settings)
+    try:
+        async with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        await engine.dispose()
 
 
 @cli.command("migrate")
@@ -30,6 +50,32 @@ def export_openapi(output_path: Path) -> None:
     """Write the OpenAPI document of the API to OUTPUT_PATH."""
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     output_path.write_text(f"{document}\n", encoding="utf-8")
+
+
+@cli.command()
+def import_transit(
+    path: Annotated[Path, typer.Argument(exists=True)],
+    level: Annotated[TransitLevel | None, typer.Option(help="Required for GeoJSON.")] = None,
+) -> None:
+    """Import GTFS (zip or directory) or GeoJSON, replacing an import of the same file name."""
+    settings = load_database_settings()
+    file_name = path.absolute().name
+    try:
+        layers = read_transit_file(path, level=level)
+    except TransitFileError as error:
+        raise SystemExit(f"Cannot import {file_name}. {error}") from None
+
+    async def store_layers() -> None:
+        async with begin_transaction(settings) as session:
+            now = SystemClock().now()
+            await replace_import(session, file_name=file_name, layers=layers, now=now)
+
+    asyncio.run(store_layers())
+    for layer in layers:
+        typer.echo(
+            f"Imported {layer.segment_count} line segments and {layer.stop_count} stops"
+            f" ({layer.level})."
+        )
 
 
 if __name__ == "__main__":
