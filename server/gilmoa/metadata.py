@@ -3,6 +3,7 @@
 import gilmoa.auth.models
 import gilmoa.ledger.models
 import gilmoa.notifications.models
+import gilmoa.transit.models
 import gilmoa.users.models
 from gilmoa.database import Base
 

@@ -5,12 +5,15 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import exists, select
 
 from dev.seed.context import SeedContext
+from dev.seed.transit import seed_transit
 from dev.seed.users import seed_users
 from gilmoa.context import AppContext
 from gilmoa.users.models import User
 
 # In dependency order: the transit network before trips, earning before spending.
-SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = []
+SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
+    seed_transit,
+]
 
 
 async def seed_database(context: AppContext) -> None:

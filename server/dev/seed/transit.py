@@ -39,4 +39,6 @@ async def seed_transit(context: SeedContext) -> None:
         build_route_layer(TransitLevel.UNDERGROUND, SUBWAY_STATIONS),
         build_route_layer(TransitLevel.SURFACE, BUS_STOPS),
     ]
-    await replace_import(context.session, file_name="sample-network", layers=layers, now=context.now)
+    await replace_import(
+        context.session, file_name="sample-network", layers=layers, now=context.now
+    )

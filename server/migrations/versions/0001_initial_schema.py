@@ -39,6 +39,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "transit_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "level",
+            sa.Enum("surface", "underground", name="transitlevel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("segments_wkb", sa.LargeBinary(), nullable=False),
+        sa.Column("stops_wkb", sa.LargeBinary(), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transit_imports")),
+        sa.UniqueConstraint("file_name", "level", name=op.f("uq_transit_imports_file_name_level")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -252,6 +267,7 @@ def downgrade() -> None:
     op.drop_table("event_news_consents")
     op.drop_index(op.f("ix_users_invited_by"), table_name="users")
     op.drop_table("users")
+    op.drop_table("transit_imports")
     op.drop_index(op.f("ix_sms_requests_phone_hash_created_at"), table_name="sms_requests")
     op.drop_index(op.f("ix_sms_requests_address_hash_created_at"), table_name="sms_requests")
     op.drop_table("sms_requests")
