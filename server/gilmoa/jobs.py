@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 
 from gilmoa.auth.jobs import delete_expired_auth_records
 from gilmoa.context import AppContext
+from gilmoa.notifications.jobs import delete_expired_notifications
 
 
 @dataclass(frozen=True)
@@ -16,6 +17,7 @@ class Job:
 
 JOBS = [
     Job(delete_expired_auth_records, timedelta(hours=1)),
+    Job(delete_expired_notifications, timedelta(hours=1)),
 ]
 
 
