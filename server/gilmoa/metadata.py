@@ -1,8 +1,10 @@
 """The complete schema, for Alembic. Importing a models module registers its tables."""
 
 import gilmoa.auth.models
+import gilmoa.invites.models
 import gilmoa.ledger.models
 import gilmoa.notifications.models
+import gilmoa.support.models
 import gilmoa.transit.models
 import gilmoa.users.models
 from gilmoa.database import Base

@@ -3,9 +3,17 @@
 from fastapi import APIRouter
 
 from gilmoa.auth.router import router as auth_router
+from gilmoa.invites.router import router as invites_router
+from gilmoa.notifications.router import router as notifications_router
+from gilmoa.notifications.socket import router as notification_socket_router
+from gilmoa.support.router import router as support_router
 from gilmoa.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
     auth_router,
+    invites_router,
+    notifications_router,
+    notification_socket_router,
+    support_router,
     users_router,
 ]

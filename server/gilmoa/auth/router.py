@@ -7,6 +7,7 @@ from gilmoa.auth.errors import SmsDeliveryError
 from gilmoa.auth.schemas import SignInRequest, SignInResponse, SmsCodeRequest, SmsCodeResponse
 from gilmoa.dependencies import Context, Now, RequestLanguage, Transaction
 from gilmoa.error_handlers import render_domain_error
+from gilmoa.invites.service import EXISTING_ACCOUNT_RESULT, apply_invite_rules
 from gilmoa.localization import LocalizedText
 from gilmoa.users.phone import normalize_phone
 from gilmoa.users.schemas import UserResponse
@@ -65,14 +66,22 @@ async def verify_sms_code(
         return render_domain_error(request, refusal)
 
     user = await find_user_by_phone(session, phone=phone)
-    if user is None:
+    if user is not None:
+        invite_result = EXISTING_ACCOUNT_RESULT if body.invite_code else None
+    else:
         user = await create_user(
             session, phone=phone, nickname=generate_nickname(language), now=now
+        )
+        # An invalid invite code rolls the transaction back, so the SMS code stays usable.
+        invite_result = await apply_invite_rules(
+            session, new_user=user, invite_code=body.invite_code, settings=settings, now=now
         )
     token = await sessions.create_session_token(
         session, user_id=user.id, settings=settings, now=now
     )
-    return SignInResponse(token=token, user=UserResponse.model_validate(user))
+    return SignInResponse(
+        token=token, user=UserResponse.model_validate(user), invite_result=invite_result
+    )
 
 
 @router.delete("/session", status_code=204)

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
+from gilmoa.invites.schemas import InviteResult
 from gilmoa.schemas import ApiModel
 from gilmoa.users.schemas import UserResponse
 
@@ -38,3 +39,4 @@ class SignInRequest(ApiModel):
 class SignInResponse(ApiModel):
     token: str
     user: UserResponse
+    invite_result: InviteResult | None

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -54,6 +55,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("file_name", "level", name=op.f("uq_transit_imports_file_name_level")),
     )
     op.create_table(
+        "used_phones",
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_used_phones")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -89,6 +95,28 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_event_news_consents")),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("friend_id", sa.Uuid(), nullable=True),
+        sa.Column("bonus_points", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["friend_id"], ["users.id"], name=op.f("fk_invitations_friend_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["users.id"], name=op.f("fk_invitations_inviter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("friend_id", name=op.f("uq_invitations_friend_id")),
+    )
+    op.create_index(
+        op.f("ix_invitations_inviter_id_created_at_id"),
+        "invitations",
+        ["inviter_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "notifications",
@@ -212,6 +240,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("diagnostics", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "answered", name="ticketstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_status_created_at_id"),
+        "support_tickets",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_tickets_user_id_created_at_id"),
+        "support_tickets",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -246,13 +303,35 @@ def upgrade() -> None:
         ["notification_id"],
         unique=False,
     )
+    op.create_table(
+        "support_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_tickets.id"],
+            name=op.f("fk_support_replies_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_replies")),
+    )
+    op.create_index(
+        op.f("ix_support_replies_ticket_id"), "support_replies", ["ticket_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_support_replies_ticket_id"), table_name="support_replies")
+    op.drop_table("support_replies")
     op.drop_index(op.f("ix_notification_reads_notification_id"), table_name="notification_reads")
     op.drop_table("notification_reads")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_support_tickets_user_id_created_at_id"), table_name="support_tickets")
+    op.drop_index(op.f("ix_support_tickets_status_created_at_id"), table_name="support_tickets")
+    op.drop_table("support_tickets")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
     op.drop_table("point_entries")
     op.drop_index(
@@ -264,9 +343,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_invitations_inviter_id_created_at_id"), table_name="invitations")
+    op.drop_table("invitations")
     op.drop_table("event_news_consents")
     op.drop_index(op.f("ix_users_invited_by"), table_name="users")
     op.drop_table("users")
+    op.drop_table("used_phones")
     op.drop_table("transit_imports")
     op.drop_index(op.f("ix_sms_requests_phone_hash_created_at"), table_name="sms_requests")
     op.drop_index(op.f("ix_sms_requests_address_hash_created_at"), table_name="sms_requests")
