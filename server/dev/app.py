@@ -16,6 +16,7 @@ from dev.seed.users import COMMUTER_PHONE, EMPTY_ACCOUNT_PHONE
 from gilmoa.config import Secret, Settings
 from gilmoa.context import AppContext, Dependencies
 from gilmoa.main import create_app
+from gilmoa.rewards.issuer import PartnerCodeIssuer
 from gilmoa.worker import create_scheduler
 
 
@@ -30,7 +31,10 @@ class DevSettings(Settings):
 async def serve_dev_app(settings: Settings) -> None:
     clock = AdjustableClock()
     sms_sender = RecordingSmsSender()
-    app = create_app(settings, Dependencies(clock=clock, sms_sender=sms_sender))
+    dependencies = Dependencies(
+        clock=clock, coupon_issuer=PartnerCodeIssuer(), sms_sender=sms_sender
+    )
+    app = create_app(settings, dependencies)
     app.include_router(create_dev_router(clock=clock, sms_sender=sms_sender))
     # The browser preview is served from another port of the same machine.
     app.add_middleware(

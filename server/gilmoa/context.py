@@ -8,6 +8,7 @@ from gilmoa.auth.sms import SmsSender
 from gilmoa.clock import Clock
 from gilmoa.config import Settings
 from gilmoa.database import SessionFactory, create_engine, create_session_factory
+from gilmoa.rewards.issuer import CouponIssuer
 
 
 @dataclass(frozen=True)
@@ -15,6 +16,7 @@ class Dependencies:
     """The parts that differ between production, development and tests."""
 
     clock: Clock
+    coupon_issuer: CouponIssuer
     sms_sender: SmsSender
 
 

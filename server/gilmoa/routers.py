@@ -4,8 +4,10 @@ from fastapi import APIRouter
 
 from gilmoa.auth.router import router as auth_router
 from gilmoa.invites.router import router as invites_router
+from gilmoa.ledger.router import router as ledger_router
 from gilmoa.notifications.router import router as notifications_router
 from gilmoa.notifications.socket import router as notification_socket_router
+from gilmoa.rewards.router import router as rewards_router
 from gilmoa.support.router import router as support_router
 from gilmoa.users.router import router as users_router
 
@@ -15,5 +17,7 @@ ROUTERS: list[APIRouter] = [
     notifications_router,
     notification_socket_router,
     support_router,
+    ledger_router,
+    rewards_router,
     users_router,
 ]

@@ -16,6 +16,7 @@ from gilmoa.context import Dependencies
 from gilmoa.main import create_app
 from gilmoa.metadata import metadata
 from gilmoa.migration import migrate_database
+from gilmoa.rewards.issuer import PartnerCodeIssuer
 from tests.factories import AccountFactory
 from tests.fakes import FixedClock
 
@@ -52,8 +53,13 @@ def sms_sender():
 
 
 @pytest.fixture
-def dependencies(clock, sms_sender):
-    return Dependencies(clock=clock, sms_sender=sms_sender)
+def coupon_issuer():
+    return PartnerCodeIssuer()
+
+
+@pytest.fixture
+def dependencies(clock, coupon_issuer, sms_sender):
+    return Dependencies(clock=clock, coupon_issuer=coupon_issuer, sms_sender=sms_sender)
 
 
 @pytest.fixture

@@ -11,6 +11,25 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE SCHEMA route_data")
     op.create_table(
+        "catalog_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("partner_name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("coupon", "product", name="itemkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("cost_points", sa.Integer(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_catalog_items_stock_not_negative")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
+    )
+    op.create_table(
         "phone_verifications",
         sa.Column("phone_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
@@ -192,6 +211,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("user_id IS NULL"),
     )
     op.create_table(
+        "partner_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalog_items.id"], name=op.f("fk_partner_codes_item_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partner_codes")),
+        sa.UniqueConstraint("code", name=op.f("uq_partner_codes_code")),
+    )
+    op.create_index(
+        op.f("ix_partner_codes_item_id_id"),
+        "partner_codes",
+        ["item_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("issued_at IS NULL"),
+    )
+    op.create_table(
         "point_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -236,6 +274,54 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_point_entries_user_id_created_at_id"),
         "point_entries",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "redemptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("cost_points", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "issued",
+                "failed",
+                "refunded",
+                name="redemptionstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(state = 'issued') = (code IS NOT NULL)",
+            name=op.f("ck_redemptions_code_only_when_issued"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalog_items.id"], name=op.f("fk_redemptions_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_redemptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_redemptions")),
+    )
+    op.create_index(
+        op.f("ix_redemptions_created_at"),
+        "redemptions",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_redemptions_user_id_created_at_id"),
+        "redemptions",
         ["user_id", "created_at", "id"],
         unique=False,
     )
@@ -332,8 +418,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_support_tickets_user_id_created_at_id"), table_name="support_tickets")
     op.drop_index(op.f("ix_support_tickets_status_created_at_id"), table_name="support_tickets")
     op.drop_table("support_tickets")
+    op.drop_index(op.f("ix_redemptions_user_id_created_at_id"), table_name="redemptions")
+    op.drop_index(
+        op.f("ix_redemptions_created_at"),
+        table_name="redemptions",
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.drop_table("redemptions")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
     op.drop_table("point_entries")
+    op.drop_index(
+        op.f("ix_partner_codes_item_id_id"),
+        table_name="partner_codes",
+        postgresql_where=sa.text("issued_at IS NULL"),
+    )
+    op.drop_table("partner_codes")
     op.drop_index(
         "uq_notifications_announcement_key",
         table_name="notifications",
@@ -354,4 +453,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sms_requests_address_hash_created_at"), table_name="sms_requests")
     op.drop_table("sms_requests")
     op.drop_table("phone_verifications")
+    op.drop_table("catalog_items")
     op.execute("DROP SCHEMA route_data")
