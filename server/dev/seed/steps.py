@@ -5,6 +5,9 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import exists, select
 
 from dev.seed.context import SeedContext
+from dev.seed.invites import seed_invites
+from dev.seed.notifications import seed_notifications
+from dev.seed.support import seed_support
 from dev.seed.transit import seed_transit
 from dev.seed.users import seed_users
 from gilmoa.context import AppContext
@@ -13,6 +16,9 @@ from gilmoa.users.models import User
 # In dependency order: the transit network before trips, earning before spending.
 SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_transit,
+    seed_invites,
+    seed_support,
+    seed_notifications,
 ]
 
 
