@@ -11,7 +11,7 @@ from gilmoa.transit.layers import TransitLayer, TransitLevel, build_layer
 UNDERGROUND_ROUTE_TYPES = {1, 401, 402}
 
 Line = tuple[Position, ...]
-SequencedPositions = dict[str, list[tuple[int, Position]]]
+SequencedPositions = dict[str, list[tuple[float, Position]]]
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,7 @@ def read_gtfs(root: Traversable) -> list[TransitLayer]:
 
 def _read_trips(feed: Traversable) -> dict[str, GtfsTrip]:
     route_levels = {
-        row.get_text("route_id"): _get_level(row.parse_number("route_type", int))
+        row.get_text("route_id"): _get_level(row.parse_number("route_type"))
         for row in read_table(feed / "routes.txt", "route_id", "route_type")
     }
     return {
@@ -53,7 +53,7 @@ def _read_trips(feed: Traversable) -> dict[str, GtfsTrip]:
     }
 
 
-def _get_level(route_type: int) -> TransitLevel:
+def _get_level(route_type: float) -> TransitLevel:
     is_underground = route_type in UNDERGROUND_ROUTE_TYPES
     return TransitLevel.UNDERGROUND if is_underground else TransitLevel.SURFACE
 
@@ -65,7 +65,7 @@ def _read_shapes(feed: Traversable) -> dict[str, Line]:
     positions: SequencedPositions = defaultdict(list)
     for row in read_table(table, "shape_id", "shape_pt_lat", "shape_pt_lon", "shape_pt_sequence"):
         positions[row.get_text("shape_id")].append(
-            (row.parse_number("shape_pt_sequence", int), row.parse_position("shape_pt"))
+            (row.parse_number("shape_pt_sequence"), row.parse_position("shape_pt"))
         )
     return _sort_into_lines(positions)
 
@@ -88,7 +88,7 @@ def _read_stop_sequences(feed: Traversable, *, trips: dict[str, GtfsTrip]) -> di
             stop_row = row.resolve_reference("stop_id", stop_rows)
             stop_positions[stop_id] = stop_row.parse_position("stop")
         positions[row.get_text("trip_id")].append(
-            (row.parse_number("stop_sequence", int), stop_positions[stop_id])
+            (row.parse_number("stop_sequence"), stop_positions[stop_id])
         )
     return _sort_into_lines(positions)
 

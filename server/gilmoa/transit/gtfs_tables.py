@@ -2,7 +2,9 @@
 
 import csv
 import io
+import math
 from collections.abc import Iterator, Mapping
+from contextlib import suppress
 from dataclasses import dataclass
 from importlib.resources.abc import Traversable
 from typing import TypeVar
@@ -11,7 +13,6 @@ from gilmoa.transit.errors import TransitFileError
 from gilmoa.transit.layers import validate_position
 
 Position = tuple[float, float]
-NumberT = TypeVar("NumberT", int, float)
 ValueT = TypeVar("ValueT")
 
 
@@ -24,18 +25,17 @@ class GtfsRow:
     def get_text(self, column: str) -> str:
         return self.values.get(column, "").strip()
 
-    def parse_number(self, column: str, number_type: type[NumberT]) -> NumberT:
+    def parse_number(self, column: str) -> float:
+        """Integer columns are read as floats too, because some exports write 1 as 1.0."""
         text = self.get_text(column)
-        try:
-            return number_type(text)
-        except ValueError:
-            raise TransitFileError(
-                f"{self.source}: {column} is {text!r}; expected {number_type.__name__}."
-            ) from None
+        with suppress(ValueError):
+            if math.isfinite(number := float(text)):
+                return number
+        raise TransitFileError(f"{self.source}: {column} is {text!r}; expected a number.")
 
     def parse_position(self, column_prefix: str) -> Position:
-        lon = self.parse_number(f"{column_prefix}_lon", float)
-        lat = self.parse_number(f"{column_prefix}_lat", float)
+        lon = self.parse_number(f"{column_prefix}_lon")
+        lat = self.parse_number(f"{column_prefix}_lat")
         validate_position(lon=lon, lat=lat, source=self.source)
         return lon, lat
 

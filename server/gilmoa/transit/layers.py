@@ -62,4 +62,5 @@ def build_layer(
 
 
 def _round_positions(positions: ArrayLike) -> list[tuple[float, float]]:
-    return [(lon, lat) for lon, lat in np.round(positions, COORDINATE_DECIMALS).tolist()]
+    rounded_positions = np.asarray(positions).round(COORDINATE_DECIMALS)
+    return [(lon, lat) for lon, lat in rounded_positions.tolist()]

@@ -78,6 +78,12 @@ def test_invalid_gtfs_names_the_cause(tmp_path, name, text, expected_message):
         read_transit_file(write_gtfs(tmp_path, {name: text}))
 
 
+def test_gtfs_integer_written_with_a_decimal_point_is_read(tmp_path):
+    tables = {"routes.txt": "route_id,route_type\nbus,3.0\nsubway,1.0\n"}
+
+    assert read_lines(write_gtfs(tmp_path, tables)) == EXPECTED_GTFS_LINES
+
+
 def test_truncated_zip_is_refused(tmp_path):
     (tmp_path / "feed.zip").write_bytes(b"PK\x03\x04")
 
