@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from gilmoa.accounts.router import router as accounts_router
 from gilmoa.auth.router import router as auth_router
 from gilmoa.invites.router import router as invites_router
 from gilmoa.ledger.router import router as ledger_router
@@ -12,6 +13,7 @@ from gilmoa.support.router import router as support_router
 from gilmoa.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
+    accounts_router,
     auth_router,
     invites_router,
     notifications_router,

@@ -66,6 +66,14 @@ async def discard_sms_request(
     )
 
 
+async def delete_phone_records(session: AsyncSession, *, phone: str, settings: Settings) -> None:
+    phone_hash = hash_phone(phone, settings=settings)
+    await session.execute(
+        delete(PhoneVerification).where(PhoneVerification.phone_hash == phone_hash)
+    )
+    await session.execute(delete(SmsRequest).where(SmsRequest.phone_hash == phone_hash))
+
+
 async def consume_code(
     session: AsyncSession, *, phone: str, code: str, settings: Settings, now: datetime
 ) -> DomainError | None:

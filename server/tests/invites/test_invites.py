@@ -78,6 +78,34 @@ async def test_own_code_earns_nothing(account, sign_in):
     assert await account.get_balance() == 0
 
 
+async def delete_account(client, sign_in_result):
+    await client.delete("/me", headers={"Authorization": f"Bearer {sign_in_result['token']}"})
+
+
+async def test_phone_of_deleted_account_pays_neither_user(account, client, sign_in):
+    await delete_account(client, await sign_in(None))
+
+    result = await sign_in(account.invite_code)
+
+    assert result["inviteResult"] == {"status": "phoneUsedBefore", "bonusPoints": 0}
+    assert (await account.get_balance(), result["user"]["pointsBalance"]) == (0, 0)
+
+
+async def test_code_of_deleted_account_is_refused(account, sign_in):
+    await account.client.delete("/me")
+
+    assert (await sign_in(account.invite_code))["code"] == "invalid_invite_code"
+
+
+async def test_deleted_friend_leaves_the_list_and_the_bonus_stays(account, client, sign_in):
+    await delete_account(client, await sign_in(account.invite_code))
+
+    overview = (await account.client.get("/invites")).json()
+
+    assert (overview["items"], overview["friendCount"], overview["earnedPoints"]) == ([], 0, 1000)
+    assert await account.get_balance() == 1000
+
+
 async def test_concurrent_sign_ups_each_pay_the_inviter(account, sign_in):
     await asyncio.gather(
         *(sign_in(account.invite_code, f"+8210777700{index:02}") for index in range(10))
