@@ -2,13 +2,12 @@
 
 from fastapi import APIRouter
 
-from dev.clock_storage import save_clock_offset
+from dev.clock_control import move_clock
 from dev.fakes import AdjustableClock, RecordingSmsSender
-from dev.jobs import DEV_JOBS
+from dev.quiz_router import create_quiz_router
 from gilmoa.auth.sessions import create_session_token
 from gilmoa.dependencies import Context, Now, Transaction
 from gilmoa.errors import NotFoundError
-from gilmoa.jobs import run_job
 from gilmoa.schemas import ApiModel, Timestamp
 from gilmoa.users.phone import normalize_phone
 from gilmoa.users.service import find_user_by_phone
@@ -46,11 +45,8 @@ def create_dev_router(*, clock: AdjustableClock, sms_sender: RecordingSmsSender)
 
     @router.put("/clock")
     async def set_clock(body: ClockState, context: Context) -> ClockState:
-        clock.set_time(body.now)
-        async with context.session_factory.begin() as session:
-            await save_clock_offset(session, clock.offset)
-        for job in DEV_JOBS:
-            await run_job(context, job)
+        await move_clock(context, clock, instant=body.now)
         return ClockState(now=clock.now())
 
+    router.include_router(create_quiz_router(clock=clock))
     return router

@@ -13,7 +13,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
-    database_pool_size: int = Field(default=20, ge=1)
+    # The quiz's settlement barrier holds one connection while answers need another.
+    database_pool_size: int = Field(default=20, ge=2)
 
 
 class Settings(DatabaseSettings):

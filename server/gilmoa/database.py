@@ -1,12 +1,26 @@
 """The declarative base and the connection to PostgreSQL."""
 
 import enum
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    Uuid,
+    func,
+    literal,
+    make_url,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -45,6 +59,19 @@ class Base(DeclarativeBase):
         datetime: DateTime(timezone=True),
         enum.Enum: Enum(enum.Enum, native_enum=False, length=32, values_callable=list_enum_values),
     }
+
+
+def build_insert_per_user(
+    model: type[Base], values: Mapping[str, object], *, user_ids: Sequence[UUID | None]
+) -> Insert:
+    """Return one INSERT of a row per element of `user_ids`, each with a new `id` and `values`."""
+    columns = model.__table__.c
+    rows = select(
+        func.gen_random_uuid(),
+        func.unnest(literal(list(user_ids), ARRAY(Uuid()))),
+        *(literal(value, columns[name].type) for name, value in values.items()),
+    )
+    return insert(model).from_select(["id", "user_id", *values], rows)
 
 
 def get_driver_url(database_url: str) -> URL:

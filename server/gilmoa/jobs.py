@@ -7,6 +7,7 @@ from datetime import datetime, timedelta
 from gilmoa.auth.jobs import delete_expired_auth_records
 from gilmoa.context import AppContext
 from gilmoa.notifications.jobs import delete_expired_notifications
+from gilmoa.quiz.jobs import settle_quizzes
 from gilmoa.rewards.jobs import refund_expired_redemptions, retry_unsettled_redemptions
 
 
@@ -21,6 +22,7 @@ JOBS = [
     Job(delete_expired_notifications, timedelta(hours=1)),
     Job(retry_unsettled_redemptions, timedelta(minutes=1)),
     Job(refund_expired_redemptions, timedelta(minutes=1)),
+    Job(settle_quizzes, timedelta(seconds=1)),
 ]
 
 

@@ -4,6 +4,7 @@ import gilmoa.auth.models
 import gilmoa.invites.models
 import gilmoa.ledger.models
 import gilmoa.notifications.models
+import gilmoa.quiz.models
 import gilmoa.rewards.models
 import gilmoa.support.models
 import gilmoa.transit.models

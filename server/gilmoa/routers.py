@@ -8,6 +8,7 @@ from gilmoa.invites.router import router as invites_router
 from gilmoa.ledger.router import router as ledger_router
 from gilmoa.notifications.router import router as notifications_router
 from gilmoa.notifications.socket import router as notification_socket_router
+from gilmoa.quiz.router import router as quiz_router
 from gilmoa.rewards.router import router as rewards_router
 from gilmoa.support.router import router as support_router
 from gilmoa.users.router import router as users_router
@@ -21,5 +22,6 @@ ROUTERS: list[APIRouter] = [
     support_router,
     ledger_router,
     rewards_router,
+    quiz_router,
     users_router,
 ]

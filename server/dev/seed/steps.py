@@ -7,6 +7,7 @@ from sqlalchemy import exists, select
 from dev.seed.context import SeedContext
 from dev.seed.invites import seed_invites
 from dev.seed.notifications import seed_notifications
+from dev.seed.quiz import seed_quizzes
 from dev.seed.support import seed_support
 from dev.seed.transit import seed_transit
 from dev.seed.users import seed_users
@@ -19,6 +20,7 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_invites,
     seed_support,
     seed_notifications,
+    seed_quizzes,
 ]
 
 

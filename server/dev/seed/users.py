@@ -12,6 +12,7 @@ from gilmoa.users.service import create_user
 COMMUTER_PHONE = "010-1234-5678"
 EMPTY_ACCOUNT_PHONE = "010-2222-0000"
 MEMBER_NICKNAMES = ["Haneul", "Minjun", "Seoyeon", "도윤", "하준아빠", "따릉이러버"]
+MEMBER_PHONES = [f"010-3333-{index:04}" for index in range(len(MEMBER_NICKNAMES))]
 ACCOUNT_AGE = timedelta(days=90)
 
 
@@ -32,7 +33,7 @@ async def seed_users(session: AsyncSession, *, now: datetime) -> SeedUsers:
         commuter=await create_backdated_user(COMMUTER_PHONE, "Jiwoo"),
         empty_account=await create_backdated_user(EMPTY_ACCOUNT_PHONE, "Sora"),
         members=[
-            await create_backdated_user(f"010-3333-{index:04}", nickname)
-            for index, nickname in enumerate(MEMBER_NICKNAMES)
+            await create_backdated_user(phone, nickname)
+            for phone, nickname in zip(MEMBER_PHONES, MEMBER_NICKNAMES, strict=True)
         ],
     )

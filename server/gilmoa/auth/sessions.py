@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import ScalarSelect, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.auth.models import UserSession
@@ -53,6 +53,15 @@ async def authenticate_session(session: AsyncSession, *, session_id: UUID, now: 
             update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
         )
     return user
+
+
+def select_session_user_id(*, session_id: UUID, now: datetime) -> ScalarSelect[UUID]:
+    """Return a subquery that authenticates within another statement; null if not signed in."""
+    return (
+        select(UserSession.user_id)
+        .where(UserSession.id == session_id, UserSession.last_used_at >= now - SESSION_IDLE_TIMEOUT)
+        .scalar_subquery()
+    )
 
 
 async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:

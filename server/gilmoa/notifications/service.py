@@ -1,13 +1,14 @@
 """Creates notifications. Sockets receive one when the caller's transaction commits."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gilmoa.database import build_insert_per_user
 from gilmoa.localization import LocalizedText
 from gilmoa.notifications.models import Notification, NotificationKind, TargetType
 
@@ -36,36 +37,45 @@ class NotificationContent:
 async def notify_user(
     session: AsyncSession, content: NotificationContent, *, user_id: UUID, now: datetime
 ) -> None:
-    await _create_notification(session, content, user_id=user_id, now=now)
+    await _create_notifications(session, content, user_ids=[user_id], now=now)
+
+
+async def notify_users(
+    session: AsyncSession, content: NotificationContent, *, user_ids: Sequence[UUID], now: datetime
+) -> None:
+    await _create_notifications(session, content, user_ids=user_ids, now=now)
 
 
 async def notify_all_users(
     session: AsyncSession, content: NotificationContent, *, now: datetime
 ) -> None:
-    await _create_notification(session, content, user_id=None, now=now)
+    await _create_notifications(session, content, user_ids=[None], now=now)
 
 
-async def _create_notification(
-    session: AsyncSession, content: NotificationContent, *, user_id: UUID | None, now: datetime
+async def _create_notifications(
+    session: AsyncSession,
+    content: NotificationContent,
+    *,
+    user_ids: Sequence[UUID | None],
+    now: datetime,
 ) -> None:
-    notification_id = await session.scalar(
-        insert(Notification)
-        .values(
-            user_id=user_id,
-            actor_id=content.actor_id,
-            kind=content.kind,
-            title_en=content.title.en,
-            title_ko=content.title.ko,
-            body_en=content.body.en,
-            body_ko=content.body.ko,
-            target_type=content.target_type,
-            target_id=content.target_id,
-            idempotency_key=content.idempotency_key,
-            created_at=now,
-        )
+    values = {
+        "actor_id": content.actor_id,
+        "kind": content.kind,
+        "title_en": content.title.en,
+        "title_ko": content.title.ko,
+        "body_en": content.body.en,
+        "body_ko": content.body.ko,
+        "target_type": content.target_type,
+        "target_id": content.target_id,
+        "idempotency_key": content.idempotency_key,
+        "created_at": now,
+    }
+    created = (
+        build_insert_per_user(Notification, values, user_ids=user_ids)
         .on_conflict_do_nothing()
-        .returning(Notification.id)
+        .returning(Notification.user_id)
+        .cte()
     )
-    if notification_id is not None:
-        payload = ALL_USERS_PAYLOAD if user_id is None else str(user_id)
-        await session.execute(select(func.pg_notify(NOTIFY_CHANNEL, payload)))
+    payload = func.coalesce(cast(created.c.user_id, Text), ALL_USERS_PAYLOAD)
+    await session.execute(select(func.pg_notify(NOTIFY_CHANNEL, payload)))

@@ -39,6 +39,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_phone_verifications")),
     )
     op.create_table(
+        "quizzes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("theme", sa.Text(), nullable=False),
+        sa.Column("prize_pool", sa.Integer(), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("winner_count", sa.Integer(), nullable=False),
+        sa.Column("prize_share", sa.Integer(), nullable=False),
+        sa.Column("unclaimed_pool", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quizzes")),
+        sa.UniqueConstraint("date", name=op.f("uq_quizzes_date")),
+    )
+    op.create_index(
+        "ix_quizzes_unsettled_date",
+        "quizzes",
+        ["date"],
+        unique=False,
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.create_table(
         "sms_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone_hash", sa.Text(), nullable=False),
@@ -278,6 +298,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "quiz_entries",
+        sa.Column("quiz_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.ARRAY(sa.Integer(), zero_indexes=True), nullable=False),
+        sa.Column("survived_to", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["quiz_id"], ["quizzes.id"], name=op.f("fk_quiz_entries_quiz_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_quiz_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("quiz_id", "user_id", name=op.f("pk_quiz_entries")),
+    )
+    op.create_index(op.f("ix_quiz_entries_user_id"), "quiz_entries", ["user_id"], unique=False)
+    op.create_table(
+        "quiz_questions",
+        sa.Column("quiz_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("answer", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["quiz_id"], ["quizzes.id"], name=op.f("fk_quiz_questions_quiz_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("quiz_id", "index", name=op.f("pk_quiz_questions")),
+    )
+    op.create_table(
         "redemptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -425,6 +472,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("settled_at IS NULL"),
     )
     op.drop_table("redemptions")
+    op.drop_table("quiz_questions")
+    op.drop_index(op.f("ix_quiz_entries_user_id"), table_name="quiz_entries")
+    op.drop_table("quiz_entries")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
     op.drop_table("point_entries")
     op.drop_index(
@@ -452,6 +502,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sms_requests_phone_hash_created_at"), table_name="sms_requests")
     op.drop_index(op.f("ix_sms_requests_address_hash_created_at"), table_name="sms_requests")
     op.drop_table("sms_requests")
+    op.drop_index(
+        "ix_quizzes_unsettled_date",
+        table_name="quizzes",
+        postgresql_where=sa.text("settled_at IS NULL"),
+    )
+    op.drop_table("quizzes")
     op.drop_table("phone_verifications")
     op.drop_table("catalog_items")
     op.execute("DROP SCHEMA route_data")

@@ -1,0 +1,67 @@
+from fastapi import APIRouter, WebSocket
+
+from gilmoa.auth.dependencies import CurrentUser, SessionId
+from gilmoa.auth.sessions import authenticate_session, select_session_user_id
+from gilmoa.auth.sockets import serve_authenticated_socket
+from gilmoa.dependencies import Context, Now, PathId, Transaction
+from gilmoa.quiz import entries
+from gilmoa.quiz.runtime import Runtime, run_quiz_tasks
+from gilmoa.quiz.schemas import QuizAnswerRequest, QuizEntryResponse, QuizTodayResponse
+
+router = APIRouter(prefix="/quiz", tags=["quiz"], lifespan=run_quiz_tasks)
+
+
+@router.get("/today")
+async def get_today_quiz(
+    user: CurrentUser, session: Transaction, runtime: Runtime, context: Context
+) -> QuizTodayResponse:
+    state = await runtime.feed.get_state(session)
+    answers = None
+    if state.quiz is not None:
+        answers = await entries.find_answers(session, quiz_id=state.quiz.id, user_id=user.id)
+    return QuizTodayResponse(
+        # The app sets its timers by this value, so it is read after every wait.
+        server_time=context.dependencies.clock.now(),
+        state=state,
+        entry=None if answers is None else QuizEntryResponse(answers=answers),
+    )
+
+
+@router.post("/{id}/join")
+async def join_quiz(
+    now: Now, quiz_id: PathId, user: CurrentUser, session: Transaction
+) -> QuizEntryResponse:
+    answers = await entries.join_quiz(session, quiz_id=quiz_id, user_id=user.id, now=now)
+    return QuizEntryResponse(answers=answers)
+
+
+@router.post("/{id}/answer")
+async def answer_quiz_question(
+    now: Now,
+    quiz_id: PathId,
+    body: QuizAnswerRequest,
+    session_id: SessionId,
+    runtime: Runtime,
+    context: Context,
+) -> QuizEntryResponse:
+    # No dependency waits for a connection, so `now` is the arrival time. The transaction is
+    # opened here because it has to commit while the answer is still tracked.
+    with runtime.barrier.track_answer(now):
+        async with context.session_factory.begin() as session:
+            user_id = select_session_user_id(session_id=session_id, now=now)
+            answers = await entries.append_answer(
+                session, body, quiz_id=quiz_id, user_id=user_id, now=now
+            )
+            if answers is None:
+                user = await authenticate_session(session, session_id=session_id, now=now)
+                answers = await entries.submit_answer(
+                    session, body, quiz_id=quiz_id, user_id=user.id, now=now
+                )
+    return QuizEntryResponse(answers=answers)
+
+
+@router.websocket("/socket")
+async def stream_quiz_state(websocket: WebSocket, runtime: Runtime, context: Context) -> None:
+    await serve_authenticated_socket(
+        websocket, context, lambda _client: runtime.feed.stream_messages(websocket.send_text)
+    )

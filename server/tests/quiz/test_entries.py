@@ -1,0 +1,139 @@
+import asyncio
+from datetime import date
+from uuid import uuid4
+
+import pytest
+
+from tests.quiz.factories import RIGHT_OPTION, WRONG_OPTION, get_public_quiz, get_today
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+async def test_concurrent_joins_create_one_entry(quiz, account):
+    await asyncio.gather(quiz.join(account), quiz.join(account))
+
+    assert (await get_public_quiz(account))["playerCount"] == 1
+
+
+async def test_join_is_accepted_until_the_first_reveal(quiz, account):
+    quiz.set_elapsed(10.999)
+
+    assert (await quiz.join(account)).json() == {"answers": []}
+
+
+async def test_join_is_refused_from_the_first_reveal(quiz, account):
+    quiz.set_elapsed(11)
+
+    assert get_error(await quiz.join(account)) == (409, "quiz_entry_closed")
+
+
+async def test_join_is_refused_before_the_day_of_the_quiz(create_quiz, account):
+    quiz = await create_quiz(date=date(2027, 1, 12))
+
+    assert get_error(await quiz.join(account)) == (409, "quiz_entry_not_open")
+
+
+async def test_answer_to_the_first_question_joins(quiz, account):
+    quiz.set_elapsed(3)
+
+    await quiz.answer(account, 0)
+
+    assert (await get_today(account))["entry"] == {"answers": [2]}
+
+
+async def test_answer_is_accepted_within_the_grace(quiz, account):
+    await quiz.answer_correctly([account], question_count=1)
+    quiz.set_elapsed(25.999)
+
+    assert (await quiz.answer(account, 1)).json() == {"answers": [2, 2]}
+
+
+async def test_answer_is_refused_after_the_grace(quiz, account):
+    await quiz.answer_correctly([account], question_count=1)
+    quiz.set_elapsed(26)
+
+    assert get_error(await quiz.answer(account, 1)) == (409, "quiz_answer_too_late")
+
+
+async def test_answer_is_refused_before_the_question_opens(quiz, account):
+    await quiz.answer_correctly([account], question_count=1)
+    quiz.set_elapsed(14.999)
+
+    assert get_error(await quiz.answer(account, 1)) == (409, "quiz_question_not_open")
+
+
+async def test_answer_to_an_earlier_days_quiz_is_refused(quiz, account):
+    await quiz.join(account)
+    quiz.set_elapsed(24 * 3600)
+
+    assert get_error(await quiz.answer(account, 0)) == (409, "quiz_answer_too_late")
+
+
+async def test_first_answer_is_final(quiz, account):
+    quiz.set_elapsed(1)
+    await quiz.answer(account, 0, WRONG_OPTION)
+
+    assert (await quiz.answer(account, 0, RIGHT_OPTION)).json() == {"answers": [0]}
+
+
+async def test_retry_after_the_reveal_returns_the_stored_answer(quiz, account):
+    await quiz.answer_correctly([account], question_count=1)
+    quiz.set_elapsed(12)
+
+    assert (await quiz.answer(account, 0)).json() == {"answers": [2]}
+
+
+async def test_concurrent_answers_count_as_one(quiz, account):
+    await quiz.join(account)
+    quiz.set_elapsed(1)
+
+    responses = await asyncio.gather(*(quiz.answer(account, 0, option) for option in range(4)))
+
+    quiz.set_elapsed(11)
+    assert len({response.text for response in responses}) == 1
+    assert sum((await get_public_quiz(account))["question"]["answerCounts"]) == 1
+
+
+async def test_wrong_answer_eliminates(quiz, account):
+    await quiz.answer_correctly([account], question_count=4)
+    quiz.set_elapsed(60)
+    await quiz.answer(account, 4, WRONG_OPTION)
+    quiz.set_elapsed(75)
+
+    assert get_error(await quiz.answer(account, 5)) == (409, "quiz_eliminated")
+
+
+async def test_missing_answer_eliminates(quiz, account):
+    await quiz.join(account)
+    quiz.set_elapsed(15)
+
+    assert get_error(await quiz.answer(account, 1)) == (409, "quiz_eliminated")
+
+
+async def test_late_user_cannot_answer(quiz, account):
+    quiz.set_elapsed(15)
+
+    assert get_error(await quiz.answer(account, 1)) == (409, "quiz_entry_closed")
+
+
+async def test_answer_with_an_expired_session_is_refused(create_quiz, account):
+    quiz = await create_quiz(date=date(2027, 12, 1))
+    quiz.set_elapsed(1)
+
+    assert (await quiz.answer(account, 0)).status_code == 401
+
+
+async def test_answer_to_an_unknown_quiz_is_not_found(quiz, account):
+    quiz.set_elapsed(1)
+    quiz.id = uuid4()
+
+    assert get_error(await quiz.answer(account, 0)) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("question_index", "option_index"), [(-1, 0), (10, 0), (0, -1), (0, 4)])
+async def test_answer_out_of_range_is_invalid(quiz, account, question_index, option_index):
+    quiz.set_elapsed(1)
+
+    assert (await quiz.answer(account, question_index, option_index)).status_code == 422
