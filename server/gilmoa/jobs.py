@@ -9,6 +9,7 @@ from gilmoa.context import AppContext
 from gilmoa.notifications.jobs import delete_expired_notifications
 from gilmoa.quiz.jobs import settle_quizzes
 from gilmoa.rewards.jobs import refund_expired_redemptions, retry_unsettled_redemptions
+from gilmoa.trips.jobs import delete_abandoned_uploads, write_score_snapshots
 
 
 @dataclass(frozen=True)
@@ -18,6 +19,8 @@ class Job:
 
 
 JOBS = [
+    Job(write_score_snapshots, timedelta(hours=1)),
+    Job(delete_abandoned_uploads, timedelta(hours=1)),
     Job(delete_expired_auth_records, timedelta(hours=1)),
     Job(delete_expired_notifications, timedelta(hours=1)),
     Job(retry_unsettled_redemptions, timedelta(minutes=1)),

@@ -8,6 +8,7 @@ import gilmoa.quiz.models
 import gilmoa.rewards.models
 import gilmoa.support.models
 import gilmoa.transit.models
+import gilmoa.trips.models
 import gilmoa.users.models
 from gilmoa.database import Base
 

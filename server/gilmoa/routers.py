@@ -11,6 +11,7 @@ from gilmoa.notifications.socket import router as notification_socket_router
 from gilmoa.quiz.router import router as quiz_router
 from gilmoa.rewards.router import router as rewards_router
 from gilmoa.support.router import router as support_router
+from gilmoa.trips.router import router as trips_router
 from gilmoa.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
@@ -23,5 +24,6 @@ ROUTERS: list[APIRouter] = [
     ledger_router,
     rewards_router,
     quiz_router,
+    trips_router,
     users_router,
 ]

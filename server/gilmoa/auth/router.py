@@ -10,7 +10,7 @@ from gilmoa.error_handlers import render_domain_error
 from gilmoa.invites.service import EXISTING_ACCOUNT_RESULT, apply_invite_rules
 from gilmoa.localization import LocalizedText
 from gilmoa.users.phone import normalize_phone
-from gilmoa.users.schemas import UserResponse
+from gilmoa.users.responses import build_user_response
 from gilmoa.users.service import create_user, find_user_by_phone, generate_nickname
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -80,7 +80,9 @@ async def verify_sms_code(
         session, user_id=user.id, settings=settings, now=now
     )
     return SignInResponse(
-        token=token, user=UserResponse.model_validate(user), invite_result=invite_result
+        token=token,
+        user=await build_user_response(session, user=user, now=now),
+        invite_result=invite_result,
     )
 
 

@@ -25,13 +25,18 @@ TimeRange = tuple[datetime, datetime]
 
 def remove_drift(track: Track) -> Track:
     """Drop the stationary track points, so that a stop adds only its net displacement."""
+    return track.select_points(mask_moving_points(track))
+
+
+def mask_moving_points(track: Track) -> BoolArray:
+    """Return True for each track point in motion, and for the ends of the track and its gaps."""
     net_speeds_kmh = _estimate_net_speeds_kmh(track)
     speeds_kmh = np.where(np.isnan(track.speeds_kmh), net_speeds_kmh, track.speeds_kmh)
-    is_kept = (speeds_kmh >= STATIONARY_SPEED_KMH) | (net_speeds_kmh > CONTRADICTING_SPEED_KMH)
-    is_kept[[0, -1]] = True
-    is_kept[:-1] |= track.gap_mask
-    is_kept[1:] |= track.gap_mask
-    return track.select_points(is_kept)
+    is_moving = (speeds_kmh >= STATIONARY_SPEED_KMH) | (net_speeds_kmh > CONTRADICTING_SPEED_KMH)
+    is_moving[[0, -1]] = True
+    is_moving[:-1] |= track.gap_mask
+    is_moving[1:] |= track.gap_mask
+    return is_moving
 
 
 def calculate_distance_km(track: Track, *, excluded_ranges: Sequence[TimeRange] = ()) -> float:

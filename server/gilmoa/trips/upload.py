@@ -13,10 +13,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.clock import get_seoul_date
 from gilmoa.scoring.analysis import RejectionReason, TrackAnalysis, analyze_track
-from gilmoa.scoring.mode import TripMode, is_bicycle_ride
+from gilmoa.scoring.mode import TripMode
 from gilmoa.scoring.points import calculate_trip_points
 from gilmoa.scoring.rounding import round_half_up
 from gilmoa.scoring.track import Track
+from gilmoa.transit.service import load_transit_network
 from gilmoa.trips.allowance import get_day_allowance, list_counted_ranges
 from gilmoa.trips.drawing import create_trip_route
 from gilmoa.trips.errors import (
@@ -25,6 +26,7 @@ from gilmoa.trips.errors import (
     TripNotFoundError,
     TripTooLongError,
 )
+from gilmoa.trips.mode import detect_mode
 from gilmoa.trips.models import DrivingEvent, Trip, TripState
 from gilmoa.trips.parking import save_parking_spot
 from gilmoa.trips.schemas import MAX_TRIP_POINT_COUNT, FinishTripRequest, TrackBatchRequest
@@ -97,7 +99,10 @@ async def finish_trip(
         trip.rejection_reason = analysis
         return trip
 
-    mode = await _detect_mode(track, is_cycling_dominant=request.is_cycling_dominant)
+    network = await load_transit_network(session)
+    mode = await asyncio.to_thread(
+        detect_mode, track, network=network, is_cycling_dominant=request.is_cycling_dominant
+    )
     await _score_trip(session, trip=trip, analysis=analysis, mode=mode, now=now)
     if mode is TripMode.CAR:
         await save_parking_spot(session, trip=trip, route=route)
@@ -124,12 +129,6 @@ async def _load_track(session: AsyncSession, *, trip_id: UUID, batch_count: int)
     if not {batch.batch_index for batch in batches}.issuperset(range(batch_count)):
         raise MissingBatchError
     return await asyncio.to_thread(join_batches, batches)
-
-
-async def _detect_mode(track: Track, *, is_cycling_dominant: bool) -> TripMode:
-    if is_bicycle_ride(track, is_cycling_dominant=is_cycling_dominant):
-        return TripMode.OTHER
-    return TripMode.CAR
 
 
 async def _score_trip(

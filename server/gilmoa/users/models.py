@@ -26,7 +26,6 @@ class User(Base):
     invited_by: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
-    grade: Mapped[Grade] = mapped_column(default=Grade.D)
     # The sum of the user's ledger entries. Only gilmoa.ledger changes it.
     points_balance: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]

@@ -105,11 +105,6 @@ def upgrade() -> None:
         sa.Column("nickname", sa.Text(), nullable=False),
         sa.Column("invite_code", sa.Text(), nullable=False),
         sa.Column("invited_by", sa.Uuid(), nullable=True),
-        sa.Column(
-            "grade",
-            sa.Enum("A", "B", "C", "D", name="grade", native_enum=False, length=32),
-            nullable=False,
-        ),
         sa.Column("points_balance", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -123,6 +118,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_index(op.f("ix_users_invited_by"), "users", ["invited_by"], unique=False)
+    op.create_table(
+        "deleted_trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("base_points", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deleted_trips_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deleted_trips")),
+    )
+    op.create_index(
+        op.f("ix_deleted_trips_user_id_end_at"),
+        "deleted_trips",
+        ["user_id", "end_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deleted_trips_user_id_start_at"),
+        "deleted_trips",
+        ["user_id", "start_at"],
+        unique=False,
+    )
     op.create_table(
         "event_news_consents",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -373,6 +393,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "score_snapshots",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("safety_30d", sa.Integer(), nullable=True),
+        sa.Column("eco_30d", sa.Integer(), nullable=True),
+        sa.Column(
+            "grade",
+            sa.Enum("A", "B", "C", "D", name="grade", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_score_snapshots_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_score_snapshots")),
+    )
+    op.create_table(
         "support_tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -400,6 +436,80 @@ def upgrade() -> None:
         "support_tickets",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "uploading", "scored", "rejected", name="tripstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum(
+                "impossibleSpeed",
+                "locationJump",
+                "inFuture",
+                "beforeAccount",
+                "tooShort",
+                "duplicate",
+                name="rejectionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "mode",
+            sa.Enum("car", "transit", "other", name="tripmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("track_point_count", sa.Integer(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_s", sa.BigInteger(), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("overlap_distance_km", sa.Double(), nullable=False),
+        sa.Column("sudden_start_count", sa.Integer(), nullable=False),
+        sa.Column("hard_accel_count", sa.Integer(), nullable=False),
+        sa.Column("hard_brake_count", sa.Integer(), nullable=False),
+        sa.Column("speeding_count", sa.Integer(), nullable=False),
+        sa.Column("safety_score", sa.Integer(), nullable=True),
+        sa.Column("eco_score", sa.Integer(), nullable=True),
+        sa.Column("co2_g", sa.Integer(), nullable=False),
+        sa.Column("harsh_driving_co2_g", sa.Integer(), nullable=False),
+        sa.Column("base_points", sa.Integer(), nullable=False),
+        sa.Column("grade_bonus_points", sa.Integer(), nullable=False),
+        sa.Column("distance_bonus_points", sa.Integer(), nullable=False),
+        sa.Column("points_awarded", sa.Integer(), nullable=False),
+        sa.Column(
+            "bonus_grade",
+            sa.Enum("A", "B", "C", "D", name="grade", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trips_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(
+        "ix_trips_uploading",
+        "trips",
+        ["uploaded_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'uploading'"),
+    )
+    op.create_index(op.f("ix_trips_user_id_end_at"), "trips", ["user_id", "end_at"], unique=False)
+    op.create_index(
+        op.f("ix_trips_user_id_mode_end_at"), "trips", ["user_id", "mode", "end_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trips_user_id_start_at_id"), "trips", ["user_id", "start_at", "id"], unique=False
     )
     op.create_table(
         "user_sessions",
@@ -437,6 +547,80 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "parking_spots",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_parking_spots_trip_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_parking_spots_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_parking_spots")),
+    )
+    op.create_index(op.f("ix_parking_spots_trip_id"), "parking_spots", ["trip_id"], unique=False)
+    op.create_table(
+        "driving_events",
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("t", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "suddenStart",
+                "hardAccel",
+                "hardBrake",
+                "speeding",
+                name="eventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("from_speed_kmh", sa.Double(), nullable=False),
+        sa.Column("to_speed_kmh", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_driving_events_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trip_id", "t", "type", name=op.f("pk_driving_events")),
+        schema="route_data",
+    )
+    op.create_table(
+        "track_batches",
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_index", sa.Integer(), nullable=False),
+        sa.Column("times_ms", sa.ARRAY(sa.BigInteger()), nullable=False),
+        sa.Column("lats_e7", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("lons_e7", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("speeds_kmh", sa.ARRAY(sa.REAL()), nullable=False),
+        sa.Column("accuracies_m", sa.ARRAY(sa.REAL()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_track_batches_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trip_id", "batch_index", name=op.f("pk_track_batches")),
+        schema="route_data",
+    )
+    op.create_table(
+        "trip_routes",
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("thumbnail", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("segments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("speeds_kmh", sa.ARRAY(sa.REAL()), nullable=False),
+        sa.Column("top_speed_kmh", sa.Double(), nullable=False),
+        sa.Column("end_lat", sa.Double(), nullable=False),
+        sa.Column("end_lon", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_trip_routes_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trip_id", name=op.f("pk_trip_routes")),
+        schema="route_data",
+    )
+    op.create_table(
         "support_replies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("ticket_id", sa.Uuid(), nullable=False),
@@ -458,13 +642,26 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_support_replies_ticket_id"), table_name="support_replies")
     op.drop_table("support_replies")
+    op.drop_table("trip_routes", schema="route_data")
+    op.drop_table("track_batches", schema="route_data")
+    op.drop_table("driving_events", schema="route_data")
+    op.drop_index(op.f("ix_parking_spots_trip_id"), table_name="parking_spots")
+    op.drop_table("parking_spots")
     op.drop_index(op.f("ix_notification_reads_notification_id"), table_name="notification_reads")
     op.drop_table("notification_reads")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_trips_user_id_start_at_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_user_id_mode_end_at"), table_name="trips")
+    op.drop_index(op.f("ix_trips_user_id_end_at"), table_name="trips")
+    op.drop_index(
+        "ix_trips_uploading", table_name="trips", postgresql_where=sa.text("state = 'uploading'")
+    )
+    op.drop_table("trips")
     op.drop_index(op.f("ix_support_tickets_user_id_created_at_id"), table_name="support_tickets")
     op.drop_index(op.f("ix_support_tickets_status_created_at_id"), table_name="support_tickets")
     op.drop_table("support_tickets")
+    op.drop_table("score_snapshots")
     op.drop_index(op.f("ix_redemptions_user_id_created_at_id"), table_name="redemptions")
     op.drop_index(
         op.f("ix_redemptions_created_at"),
@@ -495,6 +692,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_inviter_id_created_at_id"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_table("event_news_consents")
+    op.drop_index(op.f("ix_deleted_trips_user_id_start_at"), table_name="deleted_trips")
+    op.drop_index(op.f("ix_deleted_trips_user_id_end_at"), table_name="deleted_trips")
+    op.drop_table("deleted_trips")
     op.drop_index(op.f("ix_users_invited_by"), table_name="users")
     op.drop_table("users")
     op.drop_table("used_phones")
