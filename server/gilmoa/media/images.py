@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import SEEK_END, BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from gilmoa.body_limit import BYTES_PER_MB
 from gilmoa.media.errors import (
@@ -64,8 +64,8 @@ def _decode_image(file: BinaryIO) -> Image.Image:
     image = _convert_to_resizable_mode(image)
     # A reducing gap of 1 lets the JPEG decoder scale down while it decodes.
     image.thumbnail((FULL_SIZE_EDGE_PX, FULL_SIZE_EDGE_PX), reducing_gap=1)
-    ImageOps.exif_transpose(image, in_place=True)
-    return _copy_pixels(_convert_to_srgb(image))
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    return _apply_orientation(_copy_pixels(_convert_to_srgb(image)), orientation)
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
@@ -100,6 +100,14 @@ def _copy_pixels(image: Image.Image) -> Image.Image:
     overlay = image.convert("RGBA")
     canvas.paste(overlay, mask=overlay)
     return canvas
+
+
+def _apply_orientation(image: Image.Image, orientation: int) -> Image.Image:
+    # exif_transpose rewrites the whole EXIF block and fails on any malformed tag in it, so it
+    # is given an image with this tag alone.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

@@ -48,6 +48,15 @@ async def test_process_image_applies_the_exif_orientation(image_format):
     assert (image.getpixel((400, 100)), image.getpixel((400, 1500))) == (RED, WHITE)
 
 
+async def test_process_image_applies_the_orientation_beside_a_malformed_exif_tag():
+    exif = build_gps_exif()
+    exif[ExifTags.Base.Orientation] = 6
+    model_tag, x_resolution_tag, ascii_type = b"\x01\x10", b"\x01\x1a", b"\x00\x02"
+    malformed_exif = exif.tobytes().replace(model_tag + ascii_type, x_resolution_tag + ascii_type)
+
+    assert (await process_and_open(encode_image(exif=malformed_exif))).size == (48, 64)
+
+
 @pytest.mark.parametrize("variant", ["full_size_jpeg", "thumbnail_jpeg"])
 async def test_process_image_removes_all_metadata(variant):
     content = encode_image(
