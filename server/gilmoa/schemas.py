@@ -26,7 +26,8 @@ def normalize_user_text(value: object) -> object:
         return value
     if "\x00" in value:
         raise ValueError("text must not contain a NUL character")
-    return unicodedata.normalize("NFC", value).strip()
+    # Form encodings send every line break as CRLF.
+    return unicodedata.normalize("NFC", value).replace("\r\n", "\n").strip()
 
 
 # Non-empty text typed by a person. Declare its limit: Annotated[UserText, Field(max_length=20)].
