@@ -7,6 +7,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from gilmoa.body_limit import BodyLimitMiddleware
+from gilmoa.community.schemas import MAX_POST_REQUEST_MB
 from gilmoa.config import Settings, load_settings
 from gilmoa.context import Dependencies, create_context
 from gilmoa.database import require_database
@@ -31,7 +32,7 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorBody, "description": "Refused request"}},
         generate_unique_id_function=lambda route: route.name,
     )
-    app.add_middleware(BodyLimitMiddleware, upload_limits_mb={})
+    app.add_middleware(BodyLimitMiddleware, upload_limits_mb={"/posts": MAX_POST_REQUEST_MB})
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

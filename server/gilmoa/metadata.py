@@ -1,6 +1,7 @@
 """The complete schema, for Alembic. Importing a models module registers its tables."""
 
 import gilmoa.auth.models
+import gilmoa.community.models
 import gilmoa.invites.models
 import gilmoa.ledger.models
 import gilmoa.notifications.models

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from gilmoa.accounts.router import router as accounts_router
 from gilmoa.auth.router import router as auth_router
+from gilmoa.community.router import router as community_router
 from gilmoa.invites.router import router as invites_router
 from gilmoa.ledger.router import router as ledger_router
 from gilmoa.notifications.router import router as notifications_router
@@ -17,6 +18,7 @@ from gilmoa.users.router import router as users_router
 ROUTERS: list[APIRouter] = [
     accounts_router,
     auth_router,
+    community_router,
     invites_router,
     notifications_router,
     notification_socket_router,

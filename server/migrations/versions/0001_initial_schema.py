@@ -318,6 +318,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "driving", "transit", "eco", "general", name="topic", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("points_awarded", sa.Integer(), nullable=False),
+        sa.Column("hide_action_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_posts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_topic_created_at_id"), "posts", ["topic", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_posts_user_id"), "posts", ["user_id"], unique=False)
+    op.create_table(
         "quiz_entries",
         sa.Column("quiz_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -512,6 +538,25 @@ def upgrade() -> None:
         op.f("ix_trips_user_id_start_at_id"), "trips", ["user_id", "start_at", "id"], unique=False
     )
     op.create_table(
+        "user_blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("fk_user_blocks_blocked_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_index(
+        op.f("ix_user_blocks_blocked_user_id"), "user_blocks", ["blocked_user_id"], unique=False
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -522,6 +567,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("points_awarded", sa.Integer(), nullable=False),
+        sa.Column("hide_action_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_comments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_comments_user_id"), "comments", ["user_id"], unique=False)
     op.create_table(
         "notification_reads",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -562,6 +631,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_parking_spots")),
     )
     op.create_index(op.f("ix_parking_spots_trip_id"), "parking_spots", ["trip_id"], unique=False)
+    op.create_table(
+        "post_likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_likes_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_post_likes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_post_likes")),
+    )
+    op.create_index(op.f("ix_post_likes_user_id"), "post_likes", ["user_id"], unique=False)
     op.create_table(
         "driving_events",
         sa.Column("trip_id", sa.Uuid(), nullable=False),
@@ -637,20 +719,86 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_support_replies_ticket_id"), "support_replies", ["ticket_id"], unique=False
     )
+    op.create_table(
+        "content_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "abuse",
+                "inappropriate",
+                "privacy",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(post_id IS NULL) <> (comment_id IS NULL)",
+            name=op.f("ck_content_reports_single_target"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_content_reports_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_content_reports_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_content_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_reports")),
+        sa.UniqueConstraint(
+            "comment_id", "user_id", name=op.f("uq_content_reports_comment_id_user_id")
+        ),
+        sa.UniqueConstraint("post_id", "user_id", name=op.f("uq_content_reports_post_id_user_id")),
+    )
+    op.create_index(
+        "ix_content_reports_open",
+        "content_reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_open"),
+    )
+    op.create_index(
+        op.f("ix_content_reports_user_id"), "content_reports", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_content_reports_user_id"), table_name="content_reports")
+    op.drop_index(
+        "ix_content_reports_open", table_name="content_reports", postgresql_where=sa.text("is_open")
+    )
+    op.drop_table("content_reports")
     op.drop_index(op.f("ix_support_replies_ticket_id"), table_name="support_replies")
     op.drop_table("support_replies")
     op.drop_table("trip_routes", schema="route_data")
     op.drop_table("track_batches", schema="route_data")
     op.drop_table("driving_events", schema="route_data")
+    op.drop_index(op.f("ix_post_likes_user_id"), table_name="post_likes")
+    op.drop_table("post_likes")
     op.drop_index(op.f("ix_parking_spots_trip_id"), table_name="parking_spots")
     op.drop_table("parking_spots")
     op.drop_index(op.f("ix_notification_reads_notification_id"), table_name="notification_reads")
     op.drop_table("notification_reads")
+    op.drop_index(op.f("ix_comments_user_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
+    op.drop_table("comments")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_user_blocks_blocked_user_id"), table_name="user_blocks")
+    op.drop_table("user_blocks")
     op.drop_index(op.f("ix_trips_user_id_start_at_id"), table_name="trips")
     op.drop_index(op.f("ix_trips_user_id_mode_end_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_user_id_end_at"), table_name="trips")
@@ -672,6 +820,10 @@ def downgrade() -> None:
     op.drop_table("quiz_questions")
     op.drop_index(op.f("ix_quiz_entries_user_id"), table_name="quiz_entries")
     op.drop_table("quiz_entries")
+    op.drop_index(op.f("ix_posts_user_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_topic_created_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
+    op.drop_table("posts")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
     op.drop_table("point_entries")
     op.drop_index(

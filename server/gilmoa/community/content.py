@@ -1,0 +1,70 @@
+"""Visibility, retries and deletion, which follow the same rules for posts and comments."""
+
+from datetime import datetime
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gilmoa.community.blocks import select_blocked_user_ids
+from gilmoa.community.errors import ContentIdConflictError, ContentNotFoundError, NotAuthorError
+from gilmoa.community.models import Content
+from gilmoa.community.points import reverse_content_points
+from gilmoa.users.service import lock_user
+
+ContentT = TypeVar("ContentT", bound=Content)
+
+
+def build_visibility_filter(content_class: type[Content], viewer_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        content_class.hide_action_id.is_(None),
+        content_class.user_id.not_in(select_blocked_user_ids(viewer_id)),
+    )
+
+
+async def lock_visible_content(
+    session: AsyncSession, content_class: type[ContentT], *, content_id: UUID, viewer_id: UUID
+) -> ContentT:
+    """Keep the viewer and the content from being deleted while a row that links them is added."""
+    await lock_user(session, user_id=viewer_id)
+    content = await session.scalar(
+        select(content_class)
+        .where(content_class.id == content_id, build_visibility_filter(content_class, viewer_id))
+        .with_for_update(read=True, key_share=True)
+    )
+    if content is None:
+        raise ContentNotFoundError
+    return content
+
+
+async def find_retried_content(
+    session: AsyncSession, content_class: type[ContentT], *, content_id: UUID, user_id: UUID
+) -> ContentT | None:
+    """Return what an earlier request with `content_id` created. The caller holds `lock_user`."""
+    content = await session.get(content_class, content_id)
+    if content is not None and content.user_id != user_id:
+        raise ContentIdConflictError
+    return content
+
+
+async def delete_own_content(
+    session: AsyncSession,
+    content_class: type[ContentT],
+    *,
+    content_id: UUID,
+    user_id: UUID,
+    now: datetime,
+) -> ContentT | None:
+    """Return the deleted content, or None if an earlier request deleted it."""
+    await lock_user(session, user_id=user_id)
+    content = await session.get(content_class, content_id, with_for_update=True)
+    if content is None:
+        return None
+    if content.user_id != user_id:
+        raise NotAuthorError
+    # Hiding has already reversed the points.
+    if not content.is_hidden:
+        await reverse_content_points(session, content, action_id=content.id, now=now)
+    await session.delete(content)
+    return content
