@@ -4,6 +4,7 @@ from collections.abc import Awaitable, Callable
 
 from sqlalchemy import exists, select
 
+from dev.seed.community import seed_community
 from dev.seed.context import SeedContext
 from dev.seed.invites import seed_invites
 from dev.seed.notifications import seed_notifications
@@ -21,6 +22,7 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_support,
     seed_notifications,
     seed_quizzes,
+    seed_community,
 ]
 
 
