@@ -19,12 +19,12 @@ const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
 /** Reads the rows below the header, which is the first row that has all of `columns`. */
 function parseRows<Row>(text: string, columns: string[], parseRow: (record: CsvRecord) => Row) {
-  const { data } = Papa.parse<string[]>(text, { delimiter: ',' });
+  const { data } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'));
   const rows = data.map((cells) => cells.map((cell) => cell.trim()));
   const headers = rows.map((cells) => cells.map((cell) => cell.toLowerCase()));
   const headerIndex = headers.findIndex((cells) => columns.every((name) => cells.includes(name)));
   const header = headers[headerIndex];
-  if (!header) throw new Error(`expected a comma-separated header with ${columns.join(',')}`);
+  if (!header) throw new Error(`expected a header with the columns ${columns.join(',')}`);
 
   return rows.flatMap((cells, index) => {
     if (index <= headerIndex || cells.every((cell) => cell === '')) return [];

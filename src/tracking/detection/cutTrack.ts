@@ -7,10 +7,13 @@ import {
   MIN_TRIP_DISTANCE_M,
   MIN_TRIP_DURATION_MS,
   MOVING_SPEED_KMH,
+  STATIONARY_SPEED_KMH,
 } from './thresholds';
 
-/** Above the grip of road tyres, which is about 35 km/h per second. */
-const MAX_SPEED_CHANGE_KMH_PER_S = 40;
+/** 1 g, the grip of road tyres. */
+const MAX_SPEED_CHANGE_KMH_PER_S = 35;
+/** A vehicle does not stop and pull away again within this time. */
+const MIN_STOP_DURATION_MS = 4 * SECOND_MS;
 
 export interface Track {
   trackPoints: TrackPoint[];
@@ -42,7 +45,11 @@ function clearFalseZeroSpeed(point: TrackPoint, index: number, points: TrackPoin
     const intervalS = Math.abs(neighbor.timestampMs - point.timestampMs) / SECOND_MS;
     return (neighbor.speedKmh ?? 0) > MAX_SPEED_CHANGE_KMH_PER_S * Math.max(1, intervalS);
   });
-  const isFalse = isImpossibleChange || calculateSpeedKmh(distanceM, durationMs) > MOVING_SPEED_KMH;
+  const isDropout =
+    durationMs < MIN_STOP_DURATION_MS &&
+    [previous, next].every((neighbor) => (neighbor.speedKmh ?? 0) > STATIONARY_SPEED_KMH);
+  const hasMoved = calculateSpeedKmh(distanceM, durationMs) > MOVING_SPEED_KMH;
+  const isFalse = hasMoved || isDropout || isImpossibleChange;
   return isFalse ? { ...point, speedKmh: null } : point;
 }
 

@@ -21,6 +21,8 @@ export interface DetectorState {
   /** The latest instant of any event. */
   nowMs: number;
   lastPoint: TrackPoint | null;
+  /** Null once a trip has covered it, so that the next trip cannot extend back to it. */
+  lastPrecisePoint: TrackPoint | null;
   /** A fix far from `lastPoint`, held until the next fix confirms or contradicts it. */
   heldPoint: TrackPoint | null;
   /** Fixes about 10 s apart that cover the last minute, oldest first. */
@@ -48,6 +50,7 @@ export interface DetectorState {
 export const INITIAL_DETECTOR_STATE: DetectorState = {
   nowMs: 0,
   lastPoint: null,
+  lastPrecisePoint: null,
   heldPoint: null,
   checkpoints: [],
   stopPoint: null,

@@ -10,11 +10,16 @@ import {
   START_DURATION_MS,
   START_SPEED_KMH,
   STATIONARY_SPEED_KMH,
+  STATIONARY_TIMEOUT_MS,
   UNDERGROUND_EXTENSION_MS,
 } from './thresholds';
 
 /** Positions closer together in time than this give a speed that is mostly noise. */
 const CHECKPOINT_INTERVAL_MS = 9 * SECOND_MS;
+
+export function isOnFoot({ activity }: DetectorState): boolean {
+  return activity === 'walking' || activity === 'running';
+}
 
 export function addCheckpoint(checkpoints: TrackPoint[], point: TrackPoint): TrackPoint[] {
   const newest = checkpoints.at(-1);
@@ -38,6 +43,16 @@ export function estimateSpeedKmh(state: DetectorState, point: TrackPoint): numbe
   return isStandingStill ? 0 : measureSegment(checkpoint, point).certainSpeedKmh;
 }
 
+/** Whether a speed after a standstill is noise on a walk, which must not extend the trip. */
+export function isSpeedSpike(state: DetectorState, point: TrackPoint): boolean {
+  const checkpoint = findCheckpoint(state.checkpoints, point, CHECKPOINT_INTERVAL_MS);
+  if (!checkpoint || state.movement?.isRolling !== false) return false;
+  const { distanceM, durationMs } = measureSegment(checkpoint, point);
+  const hasMoved = calculateSpeedKmh(distanceM, durationMs) > MOVING_SPEED_KMH;
+  const isSustained = (state.lastPoint?.speedKmh ?? 0) > MOVING_SPEED_KMH && !isOnFoot(state);
+  return !hasMoved && !isSustained && state.activity !== 'inVehicle';
+}
+
 /** Whether the net displacement of at least the last 60 s averages above the start speed. */
 export function hasStartDisplacement(state: DetectorState, point: TrackPoint): boolean {
   const checkpoint = findCheckpoint(state.checkpoints, point, START_DURATION_MS);
@@ -49,6 +64,8 @@ export function isRideGap(state: DetectorState, point: TrackPoint, isMoving: boo
   const { lastPoint, blindRide, movement } = state;
   if (!lastPoint) return false;
   const gap = measureSegment(lastPoint, point);
+  const isSignalBack = movement?.isRolling && !isPrecise(lastPoint) && isPrecise(point);
+  if (state.isRecording && isSignalBack && gap.durationMs < STATIONARY_TIMEOUT_MS) return true;
   if (gap.durationMs < CHECKPOINT_INTERVAL_MS || gap.durationMs > SILENCE_TIMEOUT_MS) return false;
   if (gap.certainSpeedKmh > MOVING_SPEED_KMH) return true;
   if (gap.durationMs <= GAP_DURATION_MS || gap.certainDistanceM <= GAP_DISTANCE_M) return false;

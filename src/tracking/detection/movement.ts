@@ -1,8 +1,14 @@
 import type { TrackPoint } from '../../services/trackBuffer';
 import { calculateDistanceM } from '../../utils/geo';
 import type { DetectorState, DetectorStep, Movement } from './detectorState';
-import { addCheckpoint, estimateSpeedKmh, hasStartDisplacement, isRideGap } from './motion';
-import { calculateTravelledM, isPrecise } from './segment';
+import {
+  addCheckpoint,
+  estimateSpeedKmh,
+  hasStartDisplacement,
+  isRideGap,
+  isSpeedSpike,
+} from './motion';
+import { calculateTravelledM, isPrecise, isTooFarToWalk } from './segment';
 import {
   MANEUVER_DURATION_MS,
   MAX_TRIP_DURATION_MS,
@@ -13,19 +19,17 @@ import {
   START_SPEED_KMH,
   STATIONARY_SPEED_KMH,
   STATIONARY_TIMEOUT_MS,
+  UNDERGROUND_EXTENSION_MS,
 } from './thresholds';
 
 /** A phone at rest reports speeds above 3 km/h now and then, but stays inside this radius. */
 const STOP_RADIUS_M = 20;
 
-export function isOnFoot({ activity }: DetectorState): boolean {
-  return activity === 'walking' || activity === 'running';
-}
-
 /** Ends the movement, reports it if it was a trip, and returns to idle sampling. */
 export function closeMovement({ state, closedRanges }: DetectorStep): void {
   const { movement } = state;
   if (movement && state.isRecording) {
+    state.lastPrecisePoint = null;
     closedRanges.push({
       startMs: movement.startMs,
       endMs: movement.endMs,
@@ -44,6 +48,13 @@ export function getBackfillStartMs(state: DetectorState, timestampMs: number): n
     (instantMs) => instantMs !== null && timestampMs - instantMs <= MANEUVER_DURATION_MS,
   );
   return recentInstantsMs[0] ?? timestampMs;
+}
+
+/** Returns the precise fix to which a movement from `startMs` could still be extended. */
+export function findEntryPoint(state: DetectorState, startMs: number): TrackPoint | null {
+  const { lastPrecisePoint } = state;
+  const ageMs = startMs - (lastPrecisePoint?.timestampMs ?? Infinity);
+  return ageMs > 0 && ageMs <= UNDERGROUND_EXTENSION_MS ? lastPrecisePoint : null;
 }
 
 function createMovement(state: DetectorState, startMs: number): Movement {
@@ -74,12 +85,17 @@ function updateStop(state: DetectorState, point: TrackPoint, speedKmh: number): 
 
 /** Extends the trip over slow driving, which ends at a standstill; a walk away from it does not. */
 function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number): void {
-  const { movement } = state;
-  if (!movement || !isPrecise(point)) return;
+  if (!isPrecise(point)) return;
   const isStationary = speedKmh < STATIONARY_SPEED_KMH;
+  const isInVehicle = state.activity === 'inVehicle';
+  if (isInVehicle && state.wakeMs !== null && !state.stopPoint) {
+    state.movement ??= createMovement(state, getBackfillStartMs(state, point.timestampMs));
+  }
+  const { movement } = state;
+  if (!movement) return;
   const isManeuvering =
     movement.isRolling && point.timestampMs - movement.lastMovingMs <= MANEUVER_DURATION_MS;
-  const hasCrawled = state.activity === 'inVehicle' && state.stopPoint === point;
+  const hasCrawled = isInVehicle && state.stopPoint === point;
   if (isStationary && (isManeuvering || hasCrawled)) {
     movement.endMs = point.timestampMs;
     movement.endCyclingLeadMs = state.cyclingLeadMs;
@@ -89,6 +105,9 @@ function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number
 
 function followMovingFix(state: DetectorState, point: TrackPoint, startMs: number): void {
   const movement = (state.movement ??= createMovement(state, startMs));
+  // Coarse fixes in a tunnel are too vague to show the first part of a ride on their own.
+  const entryPoint = findEntryPoint(state, movement.startMs);
+  if (entryPoint && isTooFarToWalk(entryPoint, point)) movement.startMs = entryPoint.timestampMs;
   movement.endMs = point.timestampMs;
   movement.lastMovingMs = point.timestampMs;
   movement.endCyclingLeadMs = state.cyclingLeadMs;
@@ -128,8 +147,15 @@ export function acceptPoint(step: DetectorStep, point: TrackPoint): void {
   if (silenceMs > SILENCE_TIMEOUT_MS) state.checkpoints = [];
 
   const speedKmh = estimateSpeedKmh(state, point);
-  const isMoving = speedKmh > MOVING_SPEED_KMH;
+  // During a trip a coarse fix can show progress, but it is too vague to show a standstill.
+  const isCoarseInTrip = state.isRecording && !isPrecise(point);
+  const isMoving = speedKmh > MOVING_SPEED_KMH && !isSpeedSpike(state, point);
   const endsRideGap = isRideGap(state, point, isMoving);
+  if (isCoarseInTrip && !endsRideGap) {
+    const lastProgressMs = Math.max(lastPoint?.timestampMs ?? 0, state.wakeMs ?? 0);
+    if (point.timestampMs - lastProgressMs < UNDERGROUND_EXTENSION_MS) return;
+    closeMovement(step);
+  }
   if (silenceMs >= STATIONARY_TIMEOUT_MS && !endsRideGap) {
     if (state.movement) closeMovement(step);
     state.stopPoint = null;
@@ -142,7 +168,7 @@ export function acceptPoint(step: DetectorStep, point: TrackPoint): void {
   } else if (isMoving) {
     followMovingFix(state, point, getBackfillStartMs(state, point.timestampMs));
   }
-  if (!isMoving) {
+  if (!isMoving && !(isCoarseInTrip && endsRideGap)) {
     updateStop(state, point, speedKmh);
     followSlowFix(state, point, speedKmh);
   }
@@ -154,6 +180,7 @@ export function acceptPoint(step: DetectorStep, point: TrackPoint): void {
   }
   state.checkpoints = addCheckpoint(state.checkpoints, point);
   state.lastPoint = point;
+  if (isPrecise(point)) state.lastPrecisePoint = point;
   state.blindRide = null;
   step.acceptedPoints.push(point);
 }

@@ -1,7 +1,14 @@
 import type { TrackPoint } from '../../services/trackBuffer';
 import { calculateDistanceM } from '../../utils/geo';
 import { HOUR_MS } from '../../utils/time';
-import { GAP_DURATION_MS, PRECISE_ACCURACY_M, STATIONARY_SPEED_KMH } from './thresholds';
+import {
+  GAP_DISTANCE_M,
+  GAP_DURATION_MS,
+  PRECISE_ACCURACY_M,
+  STATIONARY_SPEED_KMH,
+} from './thresholds';
+
+const MAX_WALKING_SPEED_KMH = 6;
 
 export interface Segment {
   durationMs: number;
@@ -23,9 +30,17 @@ export function isPrecise(point: TrackPoint): boolean {
 export function measureSegment(from: TrackPoint, to: TrackPoint): Segment {
   const durationMs = to.timestampMs - from.timestampMs;
   const distanceM = calculateDistanceM(from, to);
-  const certainDistanceM = Math.max(0, distanceM - (from.accuracyM ?? 0) - (to.accuracyM ?? 0));
+  // Over a long interval, the error of a precise fix hardly changes the speed.
+  const getErrorM = (point: TrackPoint) =>
+    durationMs > GAP_DURATION_MS && isPrecise(point) ? 0 : (point.accuracyM ?? 0);
+  const certainDistanceM = Math.max(0, distanceM - Math.hypot(getErrorM(from), getErrorM(to)));
   const certainSpeedKmh = calculateSpeedKmh(certainDistanceM, durationMs);
   return { durationMs, distanceM, certainDistanceM, certainSpeedKmh };
+}
+
+export function isTooFarToWalk(from: TrackPoint, to: TrackPoint): boolean {
+  const { certainDistanceM, certainSpeedKmh } = measureSegment(from, to);
+  return certainDistanceM > GAP_DISTANCE_M && certainSpeedKmh > MAX_WALKING_SPEED_KMH;
 }
 
 /** Returns the distance between consecutive fixes, or 0 if it is drift at a standstill. */

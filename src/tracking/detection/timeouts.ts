@@ -1,5 +1,6 @@
 import type { DetectorState, DetectorStep } from './detectorState';
-import { closeMovement, isOnFoot } from './movement';
+import { isOnFoot } from './motion';
+import { closeMovement } from './movement';
 import { isPrecise } from './segment';
 import {
   FALSE_WAKE_TIMEOUT_MS,
@@ -29,6 +30,14 @@ function hasWalkedAway(state: DetectorState): boolean {
   return state.nowMs - sinceMs >= (hasSignal ? WALKING_TIMEOUT_MS : UNDERGROUND_EXTENSION_MS);
 }
 
+/** Runs before an event is applied, because that event may be the one that ends `inVehicle`. */
+export function applyVehicleStartRule(state: DetectorState): void {
+  const { activity, activitySinceMs, nowMs, wakeMs } = state;
+  if (wakeMs !== null && activity === 'inVehicle' && nowMs - activitySinceMs >= START_DURATION_MS) {
+    state.isRecording = true;
+  }
+}
+
 /** Closes a trip that nothing has extended for an hour, whatever the next event says. */
 export function applySilenceTimeout(step: DetectorStep): void {
   const { movement, wakeMs, nowMs } = step.state;
@@ -45,10 +54,5 @@ export function applyTimeouts(step: DetectorStep): void {
     return;
   }
   if (movement && nowMs - movement.lastMovingMs >= FALSE_WAKE_TIMEOUT_MS) state.movement = null;
-  if (wakeMs === null) return;
-  if (state.activity === 'inVehicle' && nowMs - state.activitySinceMs >= START_DURATION_MS) {
-    state.isRecording = true;
-  } else if (nowMs - wakeMs >= FALSE_WAKE_TIMEOUT_MS) {
-    state.wakeMs = null;
-  }
+  if (wakeMs !== null && nowMs - wakeMs >= FALSE_WAKE_TIMEOUT_MS) state.wakeMs = null;
 }

@@ -4,7 +4,7 @@ import type { TrackPoint } from '../../services/trackBuffer';
 import { calculateDistanceM } from '../../utils/geo';
 import type { DetectorState, DetectorStep } from './detectorState';
 import { isContradicted, isUnreachable, toTrackPoint } from './fixFilter';
-import { acceptPoint, closeMovement, getBackfillStartMs } from './movement';
+import { acceptPoint, closeMovement, findEntryPoint, getBackfillStartMs } from './movement';
 import { measureSegment } from './segment';
 import {
   FALSE_WAKE_TIMEOUT_MS,
@@ -12,7 +12,7 @@ import {
   MOVING_SPEED_KMH,
   USABLE_ACCURACY_M,
 } from './thresholds';
-import { applySilenceTimeout, applyTimeouts } from './timeouts';
+import { applySilenceTimeout, applyTimeouts, applyVehicleStartRule } from './timeouts';
 
 export type DetectorEvent =
   | ({ type: 'fix' } & LocationFix)
@@ -90,6 +90,7 @@ export function advanceDetector(state: DetectorState, event: DetectorEvent): Det
     releaseHeldPoint(step, null);
   }
   if (!step.state.heldPoint) applySilenceTimeout(step);
+  applyVehicleStartRule(step.state);
 
   if (event.type === 'fix') applyFix(step, event);
   if (event.type === 'activity') applyActivity(step.state, event);
@@ -114,5 +115,6 @@ export function getSamplingMode(state: DetectorState): SamplingMode {
 /** Returns the earliest accepted fix that can still become part of a trip, or null if none. */
 export function getDraftStartMs(state: DetectorState): number | null {
   if (!state.lastPoint) return null;
-  return state.movement?.startMs ?? getBackfillStartMs(state, state.lastPoint.timestampMs);
+  const startMs = state.movement?.startMs ?? getBackfillStartMs(state, state.lastPoint.timestampMs);
+  return findEntryPoint(state, startMs)?.timestampMs ?? startMs;
 }
