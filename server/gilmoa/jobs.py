@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 
 from gilmoa.auth.jobs import delete_expired_auth_records
 from gilmoa.context import AppContext
+from gilmoa.events.jobs import announce_started_events
 from gilmoa.notifications.jobs import delete_expired_notifications
 from gilmoa.quiz.jobs import settle_quizzes
 from gilmoa.rewards.jobs import refund_expired_redemptions, retry_unsettled_redemptions
@@ -23,6 +24,7 @@ JOBS = [
     Job(delete_abandoned_uploads, timedelta(hours=1)),
     Job(delete_expired_auth_records, timedelta(hours=1)),
     Job(delete_expired_notifications, timedelta(hours=1)),
+    Job(announce_started_events, timedelta(minutes=1)),
     Job(retry_unsettled_redemptions, timedelta(minutes=1)),
     Job(refund_expired_redemptions, timedelta(minutes=1)),
     Job(settle_quizzes, timedelta(seconds=1)),

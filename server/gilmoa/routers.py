@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from gilmoa.accounts.router import router as accounts_router
 from gilmoa.auth.router import router as auth_router
 from gilmoa.community.router import router as community_router
+from gilmoa.events.router import router as events_router
 from gilmoa.invites.router import router as invites_router
 from gilmoa.ledger.router import router as ledger_router
 from gilmoa.notifications.router import router as notifications_router
@@ -23,6 +24,7 @@ ROUTERS: list[APIRouter] = [
     notifications_router,
     notification_socket_router,
     support_router,
+    events_router,
     ledger_router,
     rewards_router,
     quiz_router,

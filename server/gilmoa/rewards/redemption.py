@@ -94,7 +94,7 @@ async def refund_redemption(
 async def _insert_redemption(
     session: AsyncSession, *, redemption_id: UUID, user_id: UUID, item: CatalogItem, now: datetime
 ) -> Redemption:
-    redemption = await session.scalar(
+    redemption: Redemption | None = await session.scalar(
         insert(Redemption)
         .values(
             id=redemption_id,

@@ -30,6 +30,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
     )
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reward_points", sa.Integer(), nullable=False),
+        sa.Column("rule", sa.Text(), nullable=False),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_events_start_before_end")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_end_at"), "events", ["end_at"], unique=False)
+    op.create_table(
         "phone_verifications",
         sa.Column("phone_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
@@ -143,6 +157,19 @@ def upgrade() -> None:
         ["user_id", "start_at"],
         unique=False,
     )
+    op.create_table(
+        "event_claims",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("reward_points", sa.Integer(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_event_claims_event_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_claims_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "event_id", name=op.f("pk_event_claims")),
+    )
+    op.create_index(op.f("ix_event_claims_event_id"), "event_claims", ["event_id"], unique=False)
     op.create_table(
         "event_news_consents",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -844,6 +871,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_inviter_id_created_at_id"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_table("event_news_consents")
+    op.drop_index(op.f("ix_event_claims_event_id"), table_name="event_claims")
+    op.drop_table("event_claims")
     op.drop_index(op.f("ix_deleted_trips_user_id_start_at"), table_name="deleted_trips")
     op.drop_index(op.f("ix_deleted_trips_user_id_end_at"), table_name="deleted_trips")
     op.drop_table("deleted_trips")
@@ -861,5 +890,7 @@ def downgrade() -> None:
     )
     op.drop_table("quizzes")
     op.drop_table("phone_verifications")
+    op.drop_index(op.f("ix_events_end_at"), table_name="events")
+    op.drop_table("events")
     op.drop_table("catalog_items")
     op.execute("DROP SCHEMA route_data")
