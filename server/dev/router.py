@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from dev.clock_control import move_clock
 from dev.fakes import AdjustableClock, RecordingSmsSender
+from dev.ledger_router import router as ledger_router
 from dev.quiz_router import create_quiz_router
 from gilmoa.auth.sessions import create_session_token
 from gilmoa.dependencies import Context, Now, Transaction
@@ -49,4 +50,5 @@ def create_dev_router(*, clock: AdjustableClock, sms_sender: RecordingSmsSender)
         return ClockState(now=clock.now())
 
     router.include_router(create_quiz_router(clock=clock))
+    router.include_router(ledger_router)
     return router

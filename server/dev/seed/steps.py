@@ -6,9 +6,11 @@ from sqlalchemy import exists, select
 
 from dev.seed.community import seed_community
 from dev.seed.context import SeedContext
+from dev.seed.events import seed_events
 from dev.seed.invites import seed_invites
 from dev.seed.notifications import seed_notifications
 from dev.seed.quiz import seed_quizzes
+from dev.seed.rewards import seed_rewards
 from dev.seed.support import seed_support
 from dev.seed.transit import seed_transit
 from dev.seed.users import seed_users
@@ -23,6 +25,8 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_notifications,
     seed_quizzes,
     seed_community,
+    seed_events,
+    seed_rewards,
 ]
 
 
