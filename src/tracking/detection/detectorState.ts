@@ -1,6 +1,12 @@
 import type { Activity } from '../../services/motionSource';
 import type { TrackPoint } from '../../services/trackBuffer';
 
+/** Running totals of the time spent in each activity. */
+export interface ActivityTotals {
+  cyclingMs: number;
+  inVehicleMs: number;
+}
+
 /** The stretch of the draft that is, or may become, a trip. */
 export interface Movement {
   startMs: number;
@@ -11,9 +17,9 @@ export interface Movement {
   isRolling: boolean;
   distanceM: number;
   fixCount: number;
-  /** `DetectorState.cyclingLeadMs` at the first moving fix and at `endMs`. */
-  startCyclingLeadMs: number;
-  endCyclingLeadMs: number;
+  /** `DetectorState.activityTotals` at the first moving fix and at `endMs`. */
+  startTotals: ActivityTotals;
+  endTotals: ActivityTotals;
 }
 
 /** Plain JSON of bounded size, persisted after every step. */
@@ -35,8 +41,7 @@ export interface DetectorState {
 
   activity: Activity;
   activitySinceMs: number;
-  /** Total time spent `cycling` minus total time spent `inVehicle`. */
-  cyclingLeadMs: number;
+  activityTotals: ActivityTotals;
   /** When there was evidence of a ride since `lastPoint`, without a usable fix. */
   blindRide: { startMs: number; endMs: number } | null;
 
@@ -58,7 +63,7 @@ export const INITIAL_DETECTOR_STATE: DetectorState = {
   aboveStartSpeedSinceMs: null,
   activity: 'unknown',
   activitySinceMs: 0,
-  cyclingLeadMs: 0,
+  activityTotals: { cyclingMs: 0, inVehicleMs: 0 },
   blindRide: null,
   wakeMs: null,
   isRecording: false,

@@ -24,6 +24,14 @@ import {
 
 /** A phone at rest reports speeds above 3 km/h now and then, but stays inside this radius. */
 const STOP_RADIUS_M = 20;
+/** A smooth rail ride can report no `inVehicle` at all, so a brief `cycling` would outlast it. */
+const MIN_CYCLING_SHARE = 0.15;
+
+function isCyclingDominant({ startMs, endMs, startTotals, endTotals }: Movement): boolean {
+  const cyclingMs = endTotals.cyclingMs - startTotals.cyclingMs;
+  const inVehicleMs = endTotals.inVehicleMs - startTotals.inVehicleMs;
+  return cyclingMs > inVehicleMs && cyclingMs >= (endMs - startMs) * MIN_CYCLING_SHARE;
+}
 
 /** Ends the movement, reports it if it was a trip, and returns to idle sampling. */
 export function closeMovement({ state, closedRanges }: DetectorStep): void {
@@ -33,7 +41,7 @@ export function closeMovement({ state, closedRanges }: DetectorStep): void {
     closedRanges.push({
       startMs: movement.startMs,
       endMs: movement.endMs,
-      isCyclingDominant: movement.endCyclingLeadMs > movement.startCyclingLeadMs,
+      isCyclingDominant: isCyclingDominant(movement),
     });
   }
   state.movement = null;
@@ -65,8 +73,8 @@ function createMovement(state: DetectorState, startMs: number): Movement {
     isRolling: true,
     distanceM: 0,
     fixCount: 0,
-    startCyclingLeadMs: state.cyclingLeadMs,
-    endCyclingLeadMs: state.cyclingLeadMs,
+    startTotals: state.activityTotals,
+    endTotals: state.activityTotals,
   };
 }
 
@@ -98,7 +106,7 @@ function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number
   const hasCrawled = isInVehicle && state.stopPoint === point;
   if (isStationary && (isManeuvering || hasCrawled)) {
     movement.endMs = point.timestampMs;
-    movement.endCyclingLeadMs = state.cyclingLeadMs;
+    movement.endTotals = state.activityTotals;
   }
   movement.isRolling = isManeuvering && !isStationary;
 }
@@ -110,7 +118,7 @@ function followMovingFix(state: DetectorState, point: TrackPoint, startMs: numbe
   if (entryPoint && isTooFarToWalk(entryPoint, point)) movement.startMs = entryPoint.timestampMs;
   movement.endMs = point.timestampMs;
   movement.lastMovingMs = point.timestampMs;
-  movement.endCyclingLeadMs = state.cyclingLeadMs;
+  movement.endTotals = state.activityTotals;
   movement.isRolling = true;
   state.stopPoint = null;
   state.wakeMs ??= point.timestampMs;

@@ -243,6 +243,14 @@ describe('bad fixes', () => {
 });
 
 describe('cycling', () => {
+  it('is not dominant after a brief signal on a ride without any other', async () => {
+    const builder = beginRecording().move(20, 300).setActivity('cycling').move(20, 30);
+
+    const trips = await listTrips(builder.setActivity('stationary').move(20, 300).stand(200));
+
+    expect(trips).toMatchObject([{ isCyclingDominant: false }]);
+  });
+
   it.each([
     [200, 100, true],
     [100, 200, false],

@@ -31,11 +31,12 @@ function recordBlindRide(state: DetectorState, startMs: number, endMs: number): 
 function advanceTime(state: DetectorState, timestampMs: number): void {
   if (!(timestampMs > state.nowMs)) return;
   const elapsedMs = timestampMs - state.nowMs;
-  if (state.activity === 'cycling') state.cyclingLeadMs += elapsedMs;
-  if (state.activity === 'inVehicle') {
-    state.cyclingLeadMs -= elapsedMs;
-    recordBlindRide(state, state.nowMs, timestampMs);
-  }
+  const { activity, activityTotals } = state;
+  state.activityTotals = {
+    cyclingMs: activityTotals.cyclingMs + (activity === 'cycling' ? elapsedMs : 0),
+    inVehicleMs: activityTotals.inVehicleMs + (activity === 'inVehicle' ? elapsedMs : 0),
+  };
+  if (activity === 'inVehicle') recordBlindRide(state, state.nowMs, timestampMs);
   state.nowMs = timestampMs;
 }
 
