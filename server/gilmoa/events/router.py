@@ -3,16 +3,17 @@ from fastapi import APIRouter
 from gilmoa.auth.dependencies import CurrentUser
 from gilmoa.dependencies import Now, PathId, Transaction
 from gilmoa.events import service
-from gilmoa.events.schemas import EventListResponse, EventResponse
+from gilmoa.events.schemas import EventResponse
+from gilmoa.pagination import Page
 
 router = APIRouter(prefix="/events", tags=["events"])
 
 
 @router.get("")
-async def list_events(user: CurrentUser, session: Transaction, now: Now) -> EventListResponse:
-    return EventListResponse(
-        items=await service.list_user_events(session, user_id=user.id, now=now)
-    )
+async def list_events(user: CurrentUser, session: Transaction, now: Now) -> Page[EventResponse]:
+    """The current events are one page."""
+    events = await service.list_user_events(session, user_id=user.id, now=now)
+    return Page(items=events, next_cursor=None)
 
 
 @router.get("/{id}")

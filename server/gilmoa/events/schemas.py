@@ -47,7 +47,3 @@ class EventResponse(ApiModel):
     # In the unit of the rule, and at most the target.
     progress: float
     status: EventStatus
-
-
-class EventListResponse(ApiModel):
-    items: list[EventResponse]

@@ -11,7 +11,6 @@ from gilmoa.rewards import catalog, coupons
 from gilmoa.rewards.redemption import redeem_item
 from gilmoa.rewards.schemas import (
     CatalogItemResponse,
-    CatalogResponse,
     RedemptionRequest,
     RedemptionResponse,
     RedemptionUpdate,
@@ -24,9 +23,11 @@ IMAGE_CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 
 @router.get("/rewards")
-async def get_catalog(_user: CurrentUser, session: Transaction) -> CatalogResponse:
+async def get_catalog(_user: CurrentUser, session: Transaction) -> Page[CatalogItemResponse]:
+    """The catalog is one page, which the app filters without further requests."""
     items = await catalog.list_items(session, include_inactive=False)
-    return CatalogResponse(items=[CatalogItemResponse.model_validate(item) for item in items])
+    responses = [CatalogItemResponse.model_validate(item) for item in items]
+    return Page(items=responses, next_cursor=None)
 
 
 @router.get("/rewards/images/{id}", response_class=FileResponse)

@@ -40,10 +40,6 @@ class CatalogItemResponse(ItemSummary):
     stock: int
 
 
-class CatalogResponse(ApiModel):
-    items: list[CatalogItemResponse]
-
-
 class RedemptionRequest(ApiModel):
     id: UUID
     item_id: UUID
