@@ -13,6 +13,7 @@ from dev.seed.quiz import seed_quizzes
 from dev.seed.rewards import seed_rewards
 from dev.seed.support import seed_support
 from dev.seed.transit import seed_transit
+from dev.seed.trips.history import seed_trips
 from dev.seed.users import seed_users
 from gilmoa.context import AppContext
 from gilmoa.users.models import User
@@ -20,6 +21,7 @@ from gilmoa.users.models import User
 # In dependency order: the transit network before trips, earning before spending.
 SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_transit,
+    seed_trips,
     seed_invites,
     seed_support,
     seed_notifications,
