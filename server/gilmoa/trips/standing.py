@@ -32,10 +32,10 @@ class Standing:
     qualifying_distance_km: float
 
 
-def average_by_distance(score: InstrumentedAttribute[int | None]) -> ColumnElement[float]:
+def average_by_distance(score: InstrumentedAttribute[int | None]) -> ColumnElement[float | None]:
     """Build the distance-weighted average of `score` over the trips that have one."""
-    weight = func.sum(Trip.distance_km).filter(score.is_not(None))
-    return func.sum(score * Trip.distance_km) / weight
+    weighted_sum: ColumnElement[float | None] = func.sum(score * Trip.distance_km)
+    return weighted_sum / func.sum(Trip.distance_km).filter(score.is_not(None))
 
 
 def _build_standing_query() -> Select[UUID, float | None, float | None, float]:

@@ -112,7 +112,7 @@ async def finish_trip(
 async def _create_trip(
     session: AsyncSession, *, user_id: UUID, trip_id: UUID, now: datetime
 ) -> Trip:
-    trip = await session.scalar(
+    trip: Trip | None = await session.scalar(
         insert(Trip)
         .values(id=trip_id, user_id=user_id, uploaded_at=now, start_at=now, end_at=now)
         .on_conflict_do_nothing()

@@ -65,6 +65,10 @@ async def post_finish(account, trip_id, *, batch_count=1, is_cycling_dominant=Fa
     return await account.client.post(f"/trips/{trip_id}/finish", json=body)
 
 
+async def patch_mode(account, trip_id, mode):
+    return await account.client.patch(f"/trips/{trip_id}/mode", json={"mode": mode})
+
+
 async def upload_trip(account, track_points, *, is_cycling_dominant=False):
     """Upload and finish a trip through the API, and return the response body."""
     trip_id = uuid4()
