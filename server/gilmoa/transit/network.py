@@ -7,6 +7,7 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
+from gilmoa.scoring.track import EARTH_RADIUS_M, BoolArray, FloatArray
 from gilmoa.transit.layers import TransitLayer, TransitLevel
 
 MIN_TRANSIT_SHARE = 0.6
@@ -17,11 +18,7 @@ MAX_UNDERGROUND_FIX_COVERAGE = 0.4
 # Evenly spaced samples resolve the share to 0.1% at a cost independent of the track's length.
 SAMPLE_COUNT = 1000
 
-MERCATOR_RADIUS_M = 6_371_000
 MERCATOR_MAX_LAT = 85
-
-FloatArray = NDArray[np.float64]
-BoolArray = NDArray[np.bool_]
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -82,7 +79,7 @@ def _build_tree(collections: Sequence[shapely.Geometry]) -> shapely.STRtree:
 def _project(positions: FloatArray) -> FloatArray:
     """Mercator is conformal: around any position, one scale factor converts it to metres."""
     lons = np.radians(positions[:, 0])
-    return MERCATOR_RADIUS_M * np.column_stack([lons, np.arcsinh(np.tan(_clip_lats(positions)))])
+    return EARTH_RADIUS_M * np.column_stack([lons, np.arcsinh(np.tan(_clip_lats(positions)))])
 
 
 def _clip_lats(positions: FloatArray) -> FloatArray:
