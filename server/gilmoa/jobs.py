@@ -10,6 +10,7 @@ from gilmoa.events.jobs import announce_started_events
 from gilmoa.notifications.jobs import delete_expired_notifications
 from gilmoa.quiz.jobs import settle_quizzes
 from gilmoa.rewards.jobs import refund_expired_redemptions, retry_unsettled_redemptions
+from gilmoa.traffic.jobs import aggregate_traffic
 from gilmoa.trips.jobs import delete_abandoned_uploads, write_score_snapshots
 
 
@@ -21,6 +22,7 @@ class Job:
 
 JOBS = [
     Job(write_score_snapshots, timedelta(hours=1)),
+    Job(aggregate_traffic, timedelta(hours=1)),
     Job(delete_abandoned_uploads, timedelta(hours=1)),
     Job(delete_expired_auth_records, timedelta(hours=1)),
     Job(delete_expired_notifications, timedelta(hours=1)),

@@ -9,6 +9,7 @@ import gilmoa.notifications.models
 import gilmoa.quiz.models
 import gilmoa.rewards.models
 import gilmoa.support.models
+import gilmoa.traffic.models
 import gilmoa.transit.models
 import gilmoa.trips.models
 import gilmoa.users.models
