@@ -11,6 +11,7 @@ from gilmoa.ledger.router import router as ledger_router
 from gilmoa.notifications.router import router as notifications_router
 from gilmoa.notifications.socket import router as notification_socket_router
 from gilmoa.quiz.router import router as quiz_router
+from gilmoa.reports.router import router as reports_router
 from gilmoa.rewards.router import router as rewards_router
 from gilmoa.support.router import router as support_router
 from gilmoa.trips.router import router as trips_router
@@ -26,6 +27,7 @@ ROUTERS: list[APIRouter] = [
     support_router,
     events_router,
     ledger_router,
+    reports_router,
     rewards_router,
     quiz_router,
     trips_router,

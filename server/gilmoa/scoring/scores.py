@@ -59,9 +59,14 @@ def calculate_emissions(*, mode: TripMode, distance_km: float, event_count: int)
     )
 
 
+def calculate_car_co2_g(distance_km: float) -> int:
+    """Return the CO₂ of driving `distance_km` without events."""
+    return round_half_up(CO2_G_PER_KM[TripMode.CAR] * distance_km)
+
+
 def calculate_saved_co2_g(*, distance_km: float, co2_g: int) -> int:
     """Return the saving against driving `distance_km` without events, or 0 if there is none."""
-    return max(round_half_up(CO2_G_PER_KM[TripMode.CAR] * distance_km) - co2_g, 0)
+    return max(calculate_car_co2_g(distance_km) - co2_g, 0)
 
 
 def _clamp_score(score: float) -> int:

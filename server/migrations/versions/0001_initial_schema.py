@@ -93,6 +93,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "traffic_aggregation",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_traffic_aggregation_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_traffic_aggregation")),
+    )
+    op.create_table(
+        "traffic_speeds",
+        sa.Column("lat_index", sa.Integer(), nullable=False),
+        sa.Column("lon_index", sa.Integer(), nullable=False),
+        sa.Column("hour_of_week", sa.Integer(), nullable=False),
+        sa.Column("mean_speed_kmh", sa.Double(), nullable=False),
+        sa.Column("user_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "lat_index", "lon_index", "hour_of_week", name=op.f("pk_traffic_speeds")
+        ),
+    )
+    op.create_table(
         "transit_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("file_name", sa.Text(), nullable=False),
@@ -880,6 +898,8 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("used_phones")
     op.drop_table("transit_imports")
+    op.drop_table("traffic_speeds")
+    op.drop_table("traffic_aggregation")
     op.drop_index(op.f("ix_sms_requests_phone_hash_created_at"), table_name="sms_requests")
     op.drop_index(op.f("ix_sms_requests_address_hash_created_at"), table_name="sms_requests")
     op.drop_table("sms_requests")
