@@ -45,11 +45,21 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     return app
 
 
+def serve_app(settings: Settings, dependencies: Dependencies) -> None:
+    uvicorn.run(
+        create_app(settings, dependencies),
+        host=settings.host,
+        port=settings.port,
+        # Socket messages are small, and compression keeps zlib buffers for every connection.
+        ws_per_message_deflate=False,
+    )
+
+
 def main() -> None:
     settings = load_settings(Settings)
     dependencies = create_production_dependencies()
     require_database(settings.database_url)
-    uvicorn.run(create_app(settings, dependencies), host=settings.host, port=settings.port)
+    serve_app(settings, dependencies)
 
 
 if __name__ == "__main__":
