@@ -1,0 +1,3 @@
+export { SignedOutNavigator as default } from '../../src/components/navigation/SignedOutNavigator';
+
+export const unstable_settings = { anchor: 'welcome' };

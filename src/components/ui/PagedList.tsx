@@ -1,0 +1,86 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useScreenContentStyle } from '../../hooks/useScreenContentStyle';
+import { useTheme } from '../../hooks/useTheme';
+import { Button } from './Button';
+import { Column } from './Column';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+import { StaleDataNotice } from './StaleDataNotice';
+
+interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
+  query: UseInfiniteQueryResult;
+  header?: ReactNode;
+  emptyState: ReactElement;
+  skeletonHeights: number[];
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A virtualized list with the loading, empty, error, offline and loading-more states. */
+export function PagedList<Item>({
+  query,
+  header,
+  emptyState,
+  skeletonHeights,
+  onRefresh = () => query.refetch(),
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Item>) {
+  const { colors } = useTheme();
+  const { common } = useLocale();
+  const isOnline = useIsOnline();
+  const listRef = useRef<FlatList<Item>>(null);
+  const contentStyle = useScreenContentStyle();
+  const refreshControl = usePullToRefresh(onRefresh);
+  useScrollToTop(listRef);
+
+  function renderPlaceholder(): ReactElement {
+    if (query.data !== undefined) return emptyState;
+    if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+    return <Skeleton heights={skeletonHeights} />;
+  }
+
+  function renderHeader(): ReactElement | null {
+    const isStale = query.data !== undefined && (!isOnline || query.isRefetchError);
+    if (!header && !isStale) return null;
+    return (
+      <Column gap="md">
+        <StaleDataNotice query={query} />
+        {header}
+      </Column>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetchingNextPage) {
+      return <ActivityIndicator color={colors.onSurfaceVariant} aria-label={common.loading} />;
+    }
+    if (!query.isFetchNextPageError) return null;
+    return <Button label={common.retry} variant="link" onPress={() => query.fetchNextPage()} />;
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      contentContainerStyle={[contentStyle, contentContainerStyle]}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={loadNextPage}
+      ListHeaderComponent={renderHeader()}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={renderFooter()}
+      {...listProps}
+    />
+  );
+}

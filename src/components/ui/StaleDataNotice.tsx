@@ -1,0 +1,28 @@
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
+import { Notice } from './Notice';
+
+interface StaleDataNoticeProps {
+  query: { data: unknown; isRefetchError: boolean; refetch(): unknown };
+}
+
+/** Says that cached data is shown because the phone is offline or the last refresh failed. */
+export function StaleDataNotice({ query }: StaleDataNoticeProps) {
+  const { common } = useLocale();
+  const isOnline = useIsOnline();
+  if (query.data === undefined) return null;
+  if (!isOnline) {
+    return (
+      <Notice icon="cloud-offline-outline" title={common.offline} message={common.savedContentHint} />
+    );
+  }
+  if (!query.isRefetchError) return null;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      title={common.refreshFailed}
+      message={common.savedContentHint}
+      action={{ label: common.retry, onPress: () => query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useAtom } from 'jotai';
+
+import { verifySmsCode } from '../../api/auth';
+import { inviteCodeAtom } from '../../state/signIn';
+import { CURRENT_USER_KEY } from '../useCurrentUser';
+import { useRuntime } from '../useRuntime';
+
+export function useVerifyCode(phone: string): UseMutationResult<void, Error, string> {
+  const { api, session, queryClient } = useRuntime();
+  const [inviteCode, setInviteCode] = useAtom(inviteCodeAtom);
+  return useMutation({
+    mutationFn: async (code) => {
+      const { token, user } = await verifySmsCode(api, {
+        phone,
+        code,
+        inviteCode: inviteCode.trim() || undefined,
+      });
+      // After a keychain read error the cache can still hold another account's data.
+      queryClient.removeQueries();
+      queryClient.setQueryData(CURRENT_USER_KEY, user);
+      await session.signIn({ token, userId: user.id });
+      setInviteCode('');
+    },
+  });
+}

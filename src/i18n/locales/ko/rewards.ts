@@ -1,0 +1,3 @@
+import type { Locale } from '../en';
+
+export const rewards: Locale['rewards'] = {};

@@ -1,0 +1,56 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'jotai';
+
+import { createApiClient, type ApiClient } from '../api/client';
+import { getDeviceLanguage } from '../i18n/deviceLanguage';
+import type { Services } from '../services/services';
+import { deviceLanguageAtom, languageAtom } from '../state/settings';
+import { clearStoredAtoms, restoreStoredAtoms, type Store } from '../state/storedAtoms';
+import { createQueryClient, restoreQueryCache } from './queryCache';
+import { createSession, type Session } from './session';
+
+/** The long-lived objects of the app. A headless start creates them without mounting React. */
+export interface Runtime {
+  services: Services;
+  api: ApiClient;
+  session: Session;
+  store: Store;
+  queryClient: QueryClient;
+  /** Resolves once settings, cache and session are read from the phone. It never rejects. */
+  restoration: Promise<void>;
+}
+
+export function createRuntime(services: Services): Runtime {
+  const store = createStore();
+  store.set(deviceLanguageAtom, getDeviceLanguage());
+  const queryClient = createQueryClient();
+  const session = createSession(services.tokenStore);
+
+  const api = createApiClient({
+    transport: services.transport,
+    connectivity: services.connectivity,
+    getToken: async () => (await session.getCredentials())?.token ?? null,
+    getLanguage: () => store.get(languageAtom),
+    onTokenRefused: (token) => void session.discardToken(token).catch(console.error),
+  });
+
+  function clearAccountDataIfSignedOut(): void {
+    if (session.getState().status !== 'signedOut') return;
+    queryClient.clear();
+    clearStoredAtoms(store, 'account');
+  }
+
+  async function restoreState(): Promise<void> {
+    await Promise.all([
+      restoreStoredAtoms(store, 'device').catch(console.error),
+      restoreStoredAtoms(store, 'account').catch(console.error),
+      restoreQueryCache(queryClient).catch(console.error),
+      session.getCredentials().catch(console.error),
+    ]);
+    // The process can be killed between a sign-out and the write that empties the cache.
+    clearAccountDataIfSignedOut();
+    session.subscribe(clearAccountDataIfSignedOut);
+  }
+
+  return { services, api, session, store, queryClient, restoration: restoreState() };
+}
