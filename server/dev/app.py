@@ -1,8 +1,10 @@
 """The production app with stand-ins, the /dev routes and the jobs in one process."""
 
+from datetime import datetime
 from pathlib import Path
 
 import uvicorn
+from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
@@ -28,8 +30,7 @@ class DevSettings(Settings):
     sms_hourly_limit_per_address: int = 10_000
 
 
-async def serve_dev_app(settings: Settings) -> None:
-    clock = AdjustableClock()
+def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
     sms_sender = RecordingSmsSender()
     dependencies = Dependencies(
         clock=clock, coupon_issuer=PartnerCodeIssuer(), sms_sender=sms_sender
@@ -43,10 +44,17 @@ async def serve_dev_app(settings: Settings) -> None:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    return app
 
+
+async def serve_dev_app(settings: Settings, *, start_time: datetime | None = None) -> None:
+    clock = AdjustableClock()
+    app = create_dev_app(settings, clock)
     context: AppContext = app.state.context
     async with context.session_factory.begin() as session:
         clock.offset = await load_clock_offset(session)
+    if start_time is not None:
+        clock.set_time(start_time)
     await seed_database(context)
     create_scheduler(context, DEV_JOBS).start()
 

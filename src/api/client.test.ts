@@ -7,7 +7,8 @@ const respondWithStatus =
   (status, data = {}) =>
   (config) =>
     Promise.reject(new AxiosError('Failed', undefined, config, null, { status, data }));
-const respondWithTimeout = (config) => Promise.reject(new AxiosError('Timeout', 'ETIMEDOUT', config));
+const respondWithTimeout = (config) =>
+  Promise.reject(new AxiosError('Timeout', 'ETIMEDOUT', config));
 const respondWithUser = async () => ({ status: 200, data: { nickname: 'Jiwoo' } });
 
 function createClient(respond, { isOnline = true } = {}) {

@@ -16,6 +16,13 @@ export type Instant = number | string;
 const MINUS_SIGN = '−';
 const MAX_RELATIVE_TIME_MS = 7 * DAY_MS;
 
+function getSeoulClockTime(instant: Instant): { digits: string; isMorning: boolean } {
+  const elapsedMs = new Date(instant).getTime() - getSeoulDayStartMs(getSeoulDate(instant));
+  const hour = Math.floor(elapsedMs / HOUR_MS);
+  const minute = String(Math.floor(elapsedMs / MINUTE_MS) % 60).padStart(2, '0');
+  return { digits: `${hour % 12 || 12}:${minute}`, isMorning: hour < 12 };
+}
+
 export type Formatter = ReturnType<typeof createFormatter>;
 
 /**
@@ -55,8 +62,10 @@ export function createFormatter({ common }: Locale) {
     return dateFormat.format(new Date(instant));
   }
 
+  // The locale names the day period: recent ICU data writes "AM" instead of "오전" in Korean.
   function formatTime(instant: Instant): string {
-    return formatDate(instant, { hour: 'numeric', minute: '2-digit' });
+    const { digits, isMorning } = getSeoulClockTime(instant);
+    return isMorning ? common.morningTime(digits) : common.afternoonTime(digits);
   }
 
   function formatWeekdayDate(instant: Instant): string {
@@ -96,7 +105,9 @@ export function createFormatter({ common }: Locale) {
     const totalMinutes = Math.round(durationS / 60);
     const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
     if (hours === 0) return common.minutes(minutes);
-    return minutes === 0 ? common.hours(hours) : `${common.hours(hours)} ${common.minutes(minutes)}`;
+    return minutes === 0
+      ? common.hours(hours)
+      : `${common.hours(hours)} ${common.minutes(minutes)}`;
   }
 
   /** `4:05` or `1:42:08`. */

@@ -48,7 +48,8 @@ export async function restoreQueryCache(queryClient: QueryClient): Promise<void>
     persistQueryClientSubscribe({
       ...options,
       dehydrateOptions: {
-        shouldDehydrateQuery: (query) => !!query.meta?.isPersisted && query.state.data !== undefined,
+        shouldDehydrateQuery: (query) =>
+          !!query.meta?.isPersisted && query.state.data !== undefined,
         serializeData: keepFirstPage,
       },
     });

@@ -3,9 +3,7 @@ import { createEmitter, type Unsubscribe } from '../utils/createEmitter';
 
 /** `unknown` lasts until the keychain has been read. A read error is not a sign-out. */
 export type SessionState =
-  | { status: 'unknown' }
-  | { status: 'signedOut' }
-  | { status: 'signedIn'; userId: string };
+  { status: 'unknown' } | { status: 'signedOut' } | { status: 'signedIn'; userId: string };
 
 export interface Session {
   getState(): SessionState;

@@ -3,5 +3,9 @@ import { useLocale } from '../hooks/useLocale';
 
 export function CommunityScreen() {
   const { common } = useLocale();
-  return <Screen title={common.tabs.community} isTab>{null}</Screen>;
+  return (
+    <Screen title={common.tabs.community} isTab>
+      {null}
+    </Screen>
+  );
 }

@@ -3,5 +3,9 @@ import { useLocale } from '../hooks/useLocale';
 
 export function HomeScreen() {
   const { common } = useLocale();
-  return <Screen title={common.tabs.home} isTab>{null}</Screen>;
+  return (
+    <Screen title={common.tabs.home} isTab>
+      {null}
+    </Screen>
+  );
 }

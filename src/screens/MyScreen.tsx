@@ -3,5 +3,9 @@ import { useLocale } from '../hooks/useLocale';
 
 export function MyScreen() {
   const { common } = useLocale();
-  return <Screen title={common.tabs.my} isTab>{null}</Screen>;
+  return (
+    <Screen title={common.tabs.my} isTab>
+      {null}
+    </Screen>
+  );
 }

@@ -3,5 +3,9 @@ import { useLocale } from '../hooks/useLocale';
 
 export function RewardsScreen() {
   const { common } = useLocale();
-  return <Screen title={common.tabs.rewards} isTab>{null}</Screen>;
+  return (
+    <Screen title={common.tabs.rewards} isTab>
+      {null}
+    </Screen>
+  );
 }

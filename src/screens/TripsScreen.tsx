@@ -3,5 +3,9 @@ import { useLocale } from '../hooks/useLocale';
 
 export function TripsScreen() {
   const { common } = useLocale();
-  return <Screen title={common.tabs.trips} isTab>{null}</Screen>;
+  return (
+    <Screen title={common.tabs.trips} isTab>
+      {null}
+    </Screen>
+  );
 }

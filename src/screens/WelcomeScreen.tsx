@@ -11,7 +11,9 @@ export function WelcomeScreen() {
   const { auth } = useLocale();
   const router = useRouter();
   return (
-    <Screen footer={<Button label={auth.continueWithPhone} onPress={() => router.push('/sign-in')} />}>
+    <Screen
+      footer={<Button label={auth.continueWithPhone} onPress={() => router.push('/sign-in')} />}
+    >
       <ScrollContent style={styles.content}>
         <Logo />
         <WelcomeIllustration />

@@ -61,10 +61,7 @@ export function CodeForm({ codeRequest }: CodeFormProps) {
             autoComplete="sms-otp"
             style={styles.code}
           />
-          <ResendCodeRow
-            codeRequest={codeRequest}
-            onResent={() => changeCode('')}
-          />
+          <ResendCodeRow codeRequest={codeRequest} onResent={() => changeCode('')} />
         </Column>
         <TextField
           label={auth.inviteCodeLabel}

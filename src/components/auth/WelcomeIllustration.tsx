@@ -20,7 +20,14 @@ export function WelcomeIllustration() {
           stroke={colors.primary}
           strokeWidth={8}
         />
-        <Circle cx={40} cy={230} r={10} fill={colors.background} stroke={colors.primaryText} strokeWidth={5} />
+        <Circle
+          cx={40}
+          cy={230}
+          r={10}
+          fill={colors.background}
+          stroke={colors.primaryText}
+          strokeWidth={5}
+        />
         <Circle cx={305} cy={50} r={22} fill={colors.primary} />
         <SvgText {...label} x={305} y={58} fontSize={22} fill={colors.onPrimary}>
           P

@@ -28,7 +28,11 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         // The library's default weight would make Android fall back to the system font.
-        tabBarLabelStyle: { ...typography.tabLabel, fontWeight: 'normal', marginHorizontal: -spacing.xs },
+        tabBarLabelStyle: {
+          ...typography.tabLabel,
+          fontWeight: 'normal',
+          marginHorizontal: -spacing.xs,
+        },
         tabBarStyle: {
           height: sizes.tabBar + insets.bottom,
           backgroundColor: colors.surface,

@@ -15,7 +15,10 @@ export function Avatar({ nickname, size = sizes.tile }: AvatarProps) {
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: colors.primaryContainer }]}
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: colors.primaryContainer },
+      ]}
     >
       <Text
         variant={size > sizes.tile ? 'figure' : 'bodyStrong'}

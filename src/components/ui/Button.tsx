@@ -47,7 +47,12 @@ export function Button({
       disabled={isDisabled || isLoading}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[fillColor] }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: colors[fillColor] },
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={colors[contentColor]} />}
       {icon && !isLoading && <Icon name={icon} color={contentColor} />}

@@ -40,5 +40,10 @@ export function Card({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.lg, borderWidth: sizes.border, padding: spacing.lg, gap: spacing.md },
+  card: {
+    borderRadius: radius.lg,
+    borderWidth: sizes.border,
+    padding: spacing.lg,
+    gap: spacing.md,
+  },
 });

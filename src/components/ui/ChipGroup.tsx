@@ -35,7 +35,9 @@ export function ChipGroup<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.outline }]}>
+            <View
+              style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.outline }]}
+            >
               <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}>
                 {option.label}
               </Text>

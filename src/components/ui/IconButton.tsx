@@ -30,7 +30,12 @@ export function IconButton({
       onPress={onPress}
       disabled={isDisabled}
       aria-label={accessibilityLabel}
-      style={[styles.button, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       <Icon name={icon} color={color} size={iconSize.lg} />
     </Touchable>

@@ -30,7 +30,12 @@ export function ProgressRing({
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={[styles.ring, { width: size, height: size }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[styles.ring, { width: size, height: size }]}
+    >
       <Svg width={size} height={size} style={styles.arc}>
         <Circle {...circle} stroke={colors.surfaceInset} />
         {progress > 0 && (

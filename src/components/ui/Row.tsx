@@ -9,7 +9,14 @@ interface RowProps extends ViewProps {
   isWrapping?: boolean;
 }
 
-export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, ...props }: RowProps) {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  isWrapping,
+  style,
+  ...props
+}: RowProps) {
   const layout: ViewStyle = {
     flexDirection: 'row',
     flexWrap: isWrapping ? 'wrap' : 'nowrap',

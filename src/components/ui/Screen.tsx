@@ -43,7 +43,9 @@ export function Screen({
       ]}
     >
       {title !== undefined && <ScreenHeader title={title} isTab={isTab} actions={headerActions} />}
-      <BottomInsetContext value={isTab || footer ? 0 : insets.bottom}>{children}</BottomInsetContext>
+      <BottomInsetContext value={isTab || footer ? 0 : insets.bottom}>
+        {children}
+      </BottomInsetContext>
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
       )}

@@ -19,8 +19,15 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps) {
   const goBack = useGoBack();
   return (
     <Row gap="xs" style={[styles.header, isTab && styles.tabHeader]}>
-      {!isTab && <IconButton icon="chevron-back" accessibilityLabel={common.back} onPress={goBack} />}
-      <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={1} style={styles.title}>
+      {!isTab && (
+        <IconButton icon="chevron-back" accessibilityLabel={common.back} onPress={goBack} />
+      )}
+      <Text
+        variant={isTab ? 'title' : 'heading'}
+        role="heading"
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}

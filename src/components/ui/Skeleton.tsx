@@ -20,7 +20,11 @@ export function Skeleton({ heights }: SkeletonProps) {
   useEffect(() => {
     if (isReducedMotion) return;
     const fades = [opacity.disabled, 1].map((toValue) =>
-      Animated.timing(animatedOpacity, { toValue, duration: durationMs.long, useNativeDriver: true }),
+      Animated.timing(animatedOpacity, {
+        toValue,
+        duration: durationMs.long,
+        useNativeDriver: true,
+      }),
     );
     const animation = Animated.loop(Animated.sequence(fades));
     animation.start();

@@ -13,7 +13,11 @@ export function StaleDataNotice({ query }: StaleDataNoticeProps) {
   if (query.data === undefined) return null;
   if (!isOnline) {
     return (
-      <Notice icon="cloud-offline-outline" title={common.offline} message={common.savedContentHint} />
+      <Notice
+        icon="cloud-offline-outline"
+        title={common.offline}
+        message={common.savedContentHint}
+      />
     );
   }
   if (!query.isRefetchError) return null;

@@ -17,7 +17,12 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      style={[typography[variant], styles.text, { color: colors[colorName], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        styles.text,
+        { color: colors[colorName], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );

@@ -13,6 +13,21 @@ import { rewards } from './en/rewards';
 import { support } from './en/support';
 import { trips } from './en/trips';
 
-export const en = { account, auth, common, community, events, home, invite, notifications, permissions, quiz, report, rewards, support, trips };
+export const en = {
+  account,
+  auth,
+  common,
+  community,
+  events,
+  home,
+  invite,
+  notifications,
+  permissions,
+  quiz,
+  report,
+  rewards,
+  support,
+  trips,
+};
 
 export type Locale = typeof en;

@@ -14,4 +14,19 @@ import { rewards } from './ko/rewards';
 import { support } from './ko/support';
 import { trips } from './ko/trips';
 
-export const ko: Locale = { account, auth, common, community, events, home, invite, notifications, permissions, quiz, report, rewards, support, trips };
+export const ko: Locale = {
+  account,
+  auth,
+  common,
+  community,
+  events,
+  home,
+  invite,
+  notifications,
+  permissions,
+  quiz,
+  report,
+  rewards,
+  support,
+  trips,
+};

@@ -1,3 +1,4 @@
+import { RouteSketch } from '../../components/map/RouteSketch';
 import { createDeviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
 import { createDeviceMotionSource } from './motionSource';
@@ -10,6 +11,7 @@ export function createDeviceServices() {
   const clock = createDeviceClock();
   return {
     clock,
+    RouteMap: RouteSketch,
     connectivity: createDeviceConnectivity(),
     tokenStore: createDeviceTokenStore(),
     transport: createDeviceTransport(),

@@ -2,7 +2,8 @@ export const auth = {
   headlineStart: 'Just go.',
   headlineAccent: 'Every trip',
   headlineEnd: 'earns points.',
-  introduction: 'Drive or ride transit. We notice the trip, score it and remember where you parked.',
+  introduction:
+    'Drive or ride transit. We notice the trip, score it and remember where you parked.',
   noTapping: 'No tapping',
   privateRoutes: 'Routes stay private',
   illustrationScore: 'Safety 96',

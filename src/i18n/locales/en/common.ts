@@ -13,6 +13,8 @@ export const common = {
   loading: 'Loading',
   today: 'Today',
   yesterday: 'Yesterday',
+  morningTime: (time: string) => `${time} AM`,
+  afternoonTime: (time: string) => `${time} PM`,
   justNow: 'Just now',
   minutesAgo: (count: number) => `${count} min ago`,
   hoursAgo: (count: number) => (count === 1 ? '1 hour ago' : `${count} hours ago`),

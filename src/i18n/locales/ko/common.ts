@@ -15,6 +15,8 @@ export const common: Locale['common'] = {
   loading: '불러오는 중',
   today: '오늘',
   yesterday: '어제',
+  morningTime: (time) => `오전 ${time}`,
+  afternoonTime: (time) => `오후 ${time}`,
   justNow: '방금 전',
   minutesAgo: (count) => `${count}분 전`,
   hoursAgo: (count) => `${count}시간 전`,

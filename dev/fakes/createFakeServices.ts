@@ -1,0 +1,23 @@
+import { RouteSketch } from '../../src/components/map/RouteSketch';
+import type { Clock } from '../../src/services/clock';
+import type { Services } from '../../src/services/services';
+import type { Transport } from '../../src/services/transport';
+import { createFakeConnectivity } from './connectivity';
+import { createDisconnectableTransport } from './disconnectableTransport';
+import { createFakePermissions } from './permissions';
+import { createFakeTokenStore } from './tokenStore';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** The stand-ins for the phone, shared by the dev entry point and the Jest tests. */
+export function createFakeServices(clock: Clock, transport: Transport) {
+  const connectivity = createFakeConnectivity();
+  return {
+    clock,
+    connectivity,
+    permissions: createFakePermissions(),
+    RouteMap: RouteSketch,
+    tokenStore: createFakeTokenStore(),
+    transport: createDisconnectableTransport(transport, connectivity),
+  } satisfies Services;
+}

@@ -1,0 +1,5 @@
+import type { DevTools } from '../devTools';
+
+export interface SectionProps extends DevTools {
+  closePanel: () => void;
+}

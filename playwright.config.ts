@@ -1,0 +1,50 @@
+import { defineConfig, type Project } from '@playwright/test';
+import { randomInt } from 'node:crypto';
+
+import { findChromiumPath } from './e2e/support/chromium';
+
+// Workers evaluate this file again and inherit the variable.
+process.env.PREVIEW_PORT ??= String(randomInt(20_000, 30_000));
+const previewUrl = `http://127.0.0.1:${process.env.PREVIEW_PORT}`;
+
+const LARGE_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+
+function defineScreenshotProject(name: string, use: Project['use'], grep?: RegExp): Project {
+  return { name: `screenshots-${name}`, testDir: 'e2e/screenshots', use, grep };
+}
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: previewUrl,
+    actionTimeout: 20_000,
+    viewport: LARGE_PHONE,
+    locale: 'en-US',
+    timezoneId: 'Asia/Seoul',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  webServer: {
+    command: `serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${process.env.PREVIEW_PORT}`,
+    url: previewUrl,
+    env: { NO_UPDATE_CHECK: '1' },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    defineScreenshotProject('light-en', { colorScheme: 'light' }),
+    defineScreenshotProject('dark-ko', {
+      colorScheme: 'dark',
+      locale: 'ko-KR',
+      viewport: SMALL_PHONE,
+    }),
+    defineScreenshotProject('dark-en', { colorScheme: 'dark', viewport: SMALL_PHONE }, /@tabs/),
+    defineScreenshotProject('light-ko', { colorScheme: 'light', locale: 'ko-KR' }, /@tabs/),
+  ],
+});

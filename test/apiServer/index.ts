@@ -1,0 +1,11 @@
+import { createApiServer, type ApiServer } from './createApiServer';
+import { addAuthRoutes } from './routes/auth';
+
+export { Refusal, type ApiServer } from './createApiServer';
+
+/** Returns a server whose routes answer as they would for a new account. */
+export function createDefaultApiServer(): ApiServer {
+  const server = createApiServer();
+  addAuthRoutes(server);
+  return server;
+}
