@@ -1,6 +1,8 @@
 // Draws the icons and the splash image into assets/images. Run it with `npm run generate:images`.
 import { chromium } from '@playwright/test';
 
+import { findChromiumPath } from '../e2e/support/chromium';
+
 const BRAND_COLOR = '#5457e6';
 const WHITE = '#ffffff';
 
@@ -28,7 +30,7 @@ const IMAGES = [
 ];
 
 async function drawImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage();
   for (const { name, sizePx, shapes } of IMAGES) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
