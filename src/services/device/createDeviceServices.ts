@@ -1,6 +1,7 @@
-import { RouteSketch } from '../../components/map/RouteSketch';
 import { createDeviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
+import { DeviceRouteMap } from './DeviceRouteMap';
+import { createDeviceLocationSource } from './locationSource';
 import { createDeviceMotionSource } from './motionSource';
 import { createDevicePermissions } from './permissions';
 import { createDeviceTokenStore } from './tokenStore';
@@ -11,11 +12,12 @@ export function createDeviceServices() {
   const clock = createDeviceClock();
   return {
     clock,
-    RouteMap: RouteSketch,
+    RouteMap: DeviceRouteMap,
     connectivity: createDeviceConnectivity(),
     tokenStore: createDeviceTokenStore(),
     transport: createDeviceTransport(),
     permissions: createDevicePermissions(),
+    locationSource: createDeviceLocationSource(),
     motionSource: createDeviceMotionSource(clock),
   };
 }
