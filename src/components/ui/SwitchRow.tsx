@@ -15,6 +15,8 @@ interface SwitchRowProps {
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  // React Native ignores `activeThumbColor`; without it the browser preview draws a teal thumb.
+  const thumbColors = { thumbColor: colors.onPrimary, activeThumbColor: colors.onPrimary };
   return (
     <ListRow
       {...rowProps}
@@ -25,7 +27,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ true: colors.primary, false: colors.onSurfaceVariant }}
-          thumbColor={colors.onPrimary}
+          {...thumbColors}
         />
       }
     />
