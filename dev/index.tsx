@@ -6,6 +6,7 @@ import type { DevTools } from './devTools';
 import { createFakeServices } from './fakes/createFakeServices';
 import { createDevClock } from './fakes/devClock';
 import { DevPanel } from './panel/DevPanel';
+import { createReplayer } from './replay/createReplayer';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 const CLOCK_SYNC_INTERVAL_MS = 2 * SECOND_MS;
@@ -16,7 +17,9 @@ const transport = createDeviceTransport(
 );
 const devServer = createDevServer(transport.apiUrl);
 const clock = createDevClock(devServer);
-const devTools: DevTools = { clock, devServer, services: createFakeServices(clock, transport) };
+const services = createFakeServices(clock, transport);
+const replayer = createReplayer(services, clock, () => runtime.tracker);
+const devTools: DevTools = { clock, devServer, replayer, services };
 globalThis.gilmoaDevTools = devTools;
 
 // A failure means that the server is not up yet; the next interval tries again.
@@ -24,4 +27,9 @@ const synchronizeClock = () => clock.synchronize().catch(() => {});
 void synchronizeClock();
 setInterval(synchronizeClock, CLOCK_SYNC_INTERVAL_MS);
 
-registerApp(devTools.services, <DevPanel devTools={devTools} isHandleHidden={!!testOptions} />);
+const runtime = registerApp(
+  services,
+  <DevPanel devTools={devTools} isHandleHidden={!!testOptions} />,
+);
+// On a phone, a permission changes while the app is in the background, and its return refreshes.
+services.permissions.snapshot.subscribe(() => void runtime.tracker.refresh());

@@ -4,4 +4,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// The preset's mock returns undefined for a UUID.
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
 beforeEach(() => AsyncStorage.clear());

@@ -4,8 +4,11 @@ import type { Services } from '../../src/services/services';
 import type { Transport } from '../../src/services/transport';
 import { createFakeConnectivity } from './connectivity';
 import { createDisconnectableTransport } from './disconnectableTransport';
+import { createFakeLocationSource } from './locationSource';
+import { createFakeMotionSource } from './motionSource';
 import { createFakePermissions } from './permissions';
 import { createFakeTokenStore } from './tokenStore';
+import { createFakeTrackBuffer } from './trackBuffer';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -15,9 +18,12 @@ export function createFakeServices(clock: Clock, transport: Transport) {
   return {
     clock,
     connectivity,
+    locationSource: createFakeLocationSource(),
+    motionSource: createFakeMotionSource(),
     permissions: createFakePermissions(),
     RouteMap: RouteSketch,
     tokenStore: createFakeTokenStore(),
+    trackBuffer: createFakeTrackBuffer(),
     transport: createDisconnectableTransport(transport, connectivity),
   } satisfies Services;
 }

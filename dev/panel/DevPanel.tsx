@@ -10,8 +10,14 @@ import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
 import type { SectionProps } from './sectionProps';
+import { TripsSection } from './TripsSection';
 
-const SECTIONS: ComponentType<SectionProps>[] = [AccountSection, DeviceSection, ClockSection];
+const SECTIONS: ComponentType<SectionProps>[] = [
+  AccountSection,
+  TripsSection,
+  DeviceSection,
+  ClockSection,
+];
 
 interface DevPanelProps {
   devTools: DevTools;

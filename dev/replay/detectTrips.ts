@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PermissionSnapshot } from '../../src/services/permissions';
 import type { PendingTrip, TrackPoint } from '../../src/services/trackBuffer';
 import { createTracker } from '../../src/tracking/createTracker';
 import { SILENCE_TIMEOUT_MS } from '../../src/tracking/detection/thresholds';
 import { createFakeLocationSource } from '../fakes/locationSource';
 import { createFakeMotionSource } from '../fakes/motionSource';
+import { GRANTED_PERMISSIONS } from '../fakes/permissions';
 import { createFakeTrackBuffer } from '../fakes/trackBuffer';
 import { emitEntry, listEntries, type Recording } from './recording';
-
-export const GRANTED_PERMISSIONS: PermissionSnapshot = {
-  location: { status: 'always', canAskAgain: true },
-  motion: { status: 'granted', canAskAgain: true },
-  notifications: { status: 'granted', canAskAgain: true },
-  isLocationServiceEnabled: true,
-};
 
 export interface DetectedTrip extends PendingTrip {
   trackPoints: TrackPoint[];

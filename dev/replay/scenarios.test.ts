@@ -7,7 +7,7 @@ it.each([
   ['hardBrake', [5]],
   ['subwayRide', [6.7]],
 ])('the %s scenario gives trips of %j km', async (name, expectedDistancesKm) => {
-  const { trips } = await detectTrips(SCENARIOS[name](Date.parse('2025-03-03T00:00:00Z')));
+  const { trips } = await detectTrips(SCENARIOS[name]());
 
   expect(trips.map((trip) => Number(trip.distanceKm.toFixed(1)))).toEqual(expectedDistancesKm);
 });

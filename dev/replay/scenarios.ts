@@ -29,8 +29,8 @@ const SUBWAY_STATIONS: Coordinate[] = [
 const PARKED_DURATION_S = 185;
 const STATION_INTERVAL_S = 100;
 
-function pullAway(startMs: number, speedKmh: number): RecordingBuilder {
-  return createRecordingBuilder(startMs, DRIVE_PATH)
+function pullAway(speedKmh: number): RecordingBuilder {
+  return createRecordingBuilder(0, DRIVE_PATH)
     .setActivity('inVehicle')
     .stand(3)
     .accelerateTo(speedKmh);
@@ -40,19 +40,12 @@ function park(builder: RecordingBuilder): Recording {
   return builder.accelerateTo(0).setActivity('stationary').stand(PARKED_DURATION_S).build();
 }
 
-function driveFirstHalf(startMs: number): RecordingBuilder {
-  return pullAway(startMs, 45)
-    .cruiseTo(1200)
-    .accelerateTo(0)
-    .stand(30)
-    .accelerateTo(60)
-    .cruiseTo(2500);
+function driveFirstHalf(): RecordingBuilder {
+  return pullAway(45).cruiseTo(1200).accelerateTo(0).stand(30).accelerateTo(60).cruiseTo(2500);
 }
 
-function rideSubway(startMs: number): Recording {
-  const builder = createRecordingBuilder(startMs, SUBWAY_STATIONS)
-    .stand(3)
-    .setActivity('inVehicle');
+function rideSubway(): Recording {
+  const builder = createRecordingBuilder(0, SUBWAY_STATIONS).stand(3).setActivity('inVehicle');
   SUBWAY_STATIONS.reduce((previous, station) => {
     builder.loseSignal(STATION_INTERVAL_S, calculateDistanceM(previous, station));
     builder.stand(5, { accuracyM: 40 });
@@ -61,14 +54,14 @@ function rideSubway(startMs: number): Recording {
   return builder.setActivity('walking').move(4, 90).build();
 }
 
-/** Synthetic recordings by name. Each begins at `startMs`. */
+/** Synthetic recordings by name. The replayer shifts their times to now. */
 export const SCENARIOS = {
-  drive: (startMs) => park(driveFirstHalf(startMs).accelerateTo(50).cruiseTo(4940)),
-  shortMove: (startMs) => park(pullAway(startMs, 12).cruiseTo(297)),
-  hardBrake: (startMs) => park(driveFirstHalf(startMs).move(40, 1).cruiseTo(4960)),
+  drive: () => park(driveFirstHalf().accelerateTo(50).cruiseTo(4940)),
+  shortMove: () => park(pullAway(12).cruiseTo(297)),
+  hardBrake: () => park(driveFirstHalf().move(40, 1).cruiseTo(4960)),
   subwayRide: rideSubway,
   /** Ends in mid-drive, so the trip stays in progress. */
-  unfinishedDrive: (startMs) => driveFirstHalf(startMs).build(),
-} satisfies Record<string, (startMs: number) => Recording>;
+  unfinishedDrive: () => driveFirstHalf().build(),
+} satisfies Record<string, () => Recording>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

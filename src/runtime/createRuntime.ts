@@ -6,8 +6,10 @@ import { getDeviceLanguage } from '../i18n/deviceLanguage';
 import type { Services } from '../services/services';
 import { deviceLanguageAtom, languageAtom } from '../state/settings';
 import { clearStoredAtoms, restoreStoredAtoms, type Store } from '../state/storedAtoms';
+import type { Tracker } from '../tracking/tracker';
 import { createQueryClient, restoreQueryCache } from './queryCache';
 import { createSession, type Session } from './session';
+import { startTracker } from './startTracker';
 
 /** The long-lived objects of the app. A headless start creates them without mounting React. */
 export interface Runtime {
@@ -16,6 +18,7 @@ export interface Runtime {
   session: Session;
   store: Store;
   queryClient: QueryClient;
+  tracker: Tracker;
   /** Resolves once settings, cache and session are read from the phone. It never rejects. */
   restoration: Promise<void>;
 }
@@ -33,6 +36,8 @@ export function createRuntime(services: Services): Runtime {
     getLanguage: () => store.get(languageAtom),
     onTokenRefused: (token) => void session.discardToken(token).catch(console.error),
   });
+
+  const tracker = startTracker({ services, api, session, queryClient });
 
   function clearAccountDataIfSignedOut(): void {
     if (session.getState().status !== 'signedOut') return;
@@ -52,5 +57,5 @@ export function createRuntime(services: Services): Runtime {
     session.subscribe(clearAccountDataIfSignedOut);
   }
 
-  return { services, api, session, store, queryClient, restoration: restoreState() };
+  return { services, api, session, store, queryClient, tracker, restoration: restoreState() };
 }

@@ -195,7 +195,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     },
 
     refresh() {
-      // Android attaches its foreground service only to a start made in the foreground.
+      // The system may have stopped a source while a permission was revoked in the background.
       locationSwitch.invalidate();
       motionSwitch.invalidate();
       resetUploadRetry();

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeLocationSource } from '../../dev/fakes/locationSource';
 import { createFakeMotionSource } from '../../dev/fakes/motionSource';
+import { GRANTED_PERMISSIONS } from '../../dev/fakes/permissions';
 import { createFakeTrackBuffer } from '../../dev/fakes/trackBuffer';
 import { createRecordingBuilder } from '../../dev/replay/createRecordingBuilder';
-import { GRANTED_PERMISSIONS } from '../../dev/replay/detectTrips';
 import { emitEntry, listEntries } from '../../dev/replay/recording';
 import { createTracker } from '../../src/tracking/createTracker';
 import { createEmitter } from '../../src/utils/createEmitter';

@@ -1,9 +1,12 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import { createDeviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
 import { DeviceRouteMap } from './DeviceRouteMap';
 import { createDeviceLocationSource } from './locationSource';
 import { createDeviceMotionSource } from './motionSource';
 import { createDevicePermissions } from './permissions';
+import { createSqliteTrackBuffer } from './sqliteTrackBuffer';
 import { createDeviceTokenStore } from './tokenStore';
 import { createDeviceTransport } from './transport';
 
@@ -15,6 +18,7 @@ export function createDeviceServices() {
     RouteMap: DeviceRouteMap,
     connectivity: createDeviceConnectivity(),
     tokenStore: createDeviceTokenStore(),
+    trackBuffer: createSqliteTrackBuffer(() => openDatabaseAsync('gilmoa-tracks.db')),
     transport: createDeviceTransport(),
     permissions: createDevicePermissions(),
     locationSource: createDeviceLocationSource(),
