@@ -5,6 +5,8 @@ const sharedColors = {
   destructive: '#c92a2a',
   scrim: '#05060d',
   transparent: 'transparent',
+  barcodeBar: '#000000',
+  barcodeSpace: '#ffffff',
   suddenStart: '#eab308',
   hardAccel: '#f97316',
   hardBrake: '#dc2626',

@@ -1,5 +1,7 @@
 import { createApiServer, type ApiServer } from './createApiServer';
 import { addAuthRoutes } from './routes/auth';
+import { addEventRoutes } from './routes/events';
+import { addRewardRoutes } from './routes/rewards';
 
 export { Refusal, type ApiServer } from './createApiServer';
 
@@ -7,5 +9,7 @@ export { Refusal, type ApiServer } from './createApiServer';
 export function createDefaultApiServer(): ApiServer {
   const server = createApiServer();
   addAuthRoutes(server);
+  addEventRoutes(server);
+  addRewardRoutes(server);
   return server;
 }

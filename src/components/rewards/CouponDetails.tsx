@@ -1,0 +1,55 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+
+import type { Coupon } from '../../api/rewards';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLocale } from '../../hooks/useLocale';
+import { Button, Column, Notice, Text } from '../ui';
+import { Barcode } from './Barcode';
+import { COUPON_STATUS_STYLES } from './couponStatus';
+
+interface CouponDetailsProps {
+  coupon: Coupon;
+}
+
+/** The code of an issued coupon, or why there is none. */
+export function CouponDetails({ coupon }: CouponDetailsProps) {
+  const { common, rewards } = useLocale();
+  const { coupons } = rewards;
+  const { formatPoints, formatDate, formatTime } = useFormatter();
+  const [isCopied, setIsCopied] = useState(false);
+  const { code, state, item, refundDueAt } = coupon;
+
+  if (code === null) {
+    const cost = formatPoints(coupon.costPoints);
+    const cause = state === 'failed' ? coupons.failedHint : coupons.pendingHint;
+    const refundTime = `${formatDate(refundDueAt)} ${formatTime(refundDueAt)}`;
+    return (
+      <Notice
+        {...COUPON_STATUS_STYLES[state]}
+        title={coupons.statuses[state]}
+        message={
+          state === 'refunded'
+            ? coupons.refundedHint(cost)
+            : `${cause} ${coupons.refundPromise(cost, refundTime)}`
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <Barcode code={code} />
+      <Column gap="xxs">
+        <Text variant="bodyStrong">{item.partnerName}</Text>
+        <Text color="onSurfaceVariant">{item.description}</Text>
+      </Column>
+      <Button
+        label={isCopied ? common.copied : coupons.copyCode}
+        icon={isCopied ? 'checkmark' : 'copy-outline'}
+        variant="secondary"
+        onPress={() => void setStringAsync(code).then(setIsCopied)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { EventCard, EVENT_CARD_HEIGHT } from '../components/events/EventCard';
+import { EmptyState, PagedList, Screen } from '../components/ui';
+import { useEvents } from '../hooks/events/useEvents';
+import { useLocale } from '../hooks/useLocale';
+import { listPagedItems } from '../hooks/usePagedQuery';
+
+export function EventsScreen() {
+  const { events } = useLocale();
+  const query = useEvents();
+  return (
+    <Screen title={events.title}>
+      <PagedList
+        query={query}
+        data={listPagedItems(query.data)}
+        renderItem={({ item }) => <EventCard event={item} />}
+        emptyState={
+          <EmptyState icon="flag-outline" title={events.emptyTitle} message={events.emptyMessage} />
+        }
+        skeletonHeights={Array(4).fill(EVENT_CARD_HEIGHT)}
+      />
+    </Screen>
+  );
+}
