@@ -5,6 +5,7 @@ import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { GRANTED_PERMISSIONS } from '../dev/fakes/permissions';
 import { createRuntime } from '../src/runtime/createRuntime';
 import { RuntimeProvider } from '../src/runtime/RuntimeProvider';
+import { hasSeenPermissionsAtom } from '../src/state/permissions';
 import { createDefaultApiServer } from './apiServer';
 import { TEST_CREDENTIALS } from './apiServer/routes/auth';
 
@@ -22,6 +23,7 @@ export async function renderApp(
     isSignedIn = true,
     permissions = {},
     nowMs = TEST_NOW_MS,
+    routes = './app',
     prepare = async (runtime) => {},
   } = {},
 ) {
@@ -31,10 +33,11 @@ export async function renderApp(
   if (isSignedIn) await services.tokenStore.write(TEST_CREDENTIALS);
   const runtime = createRuntime(services);
   await runtime.restoration;
+  runtime.store.set(hasSeenPermissionsAtom, true);
   await prepare(runtime);
 
   const wrapper = ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>;
-  const { getPathname } = renderRouter('./app', { initialUrl: url, wrapper });
+  const { getPathname } = renderRouter(routes, { initialUrl: url, wrapper });
   await advanceTime(0);
   return { server, services, runtime, getPathname };
 }

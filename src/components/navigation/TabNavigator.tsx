@@ -1,6 +1,8 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsPermissionFlowDue } from '../../hooks/permissions/useIsPermissionFlowDue';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
 import { iconSize, sizes, spacing, typography } from '../../theme';
@@ -18,6 +20,9 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const { common } = useLocale();
   const insets = useSafeAreaInsets();
+  const isPermissionFlowDue = useIsPermissionFlowDue();
+
+  if (isPermissionFlowDue) return <Redirect href="/permissions" />;
   return (
     <Tabs
       screenOptions={{

@@ -1,0 +1,3 @@
+import { createStoredAtom } from './storedAtoms';
+
+export const hasSeenPermissionsAtom = createStoredAtom('account', 'hasSeenPermissions', false);
