@@ -132,6 +132,7 @@ export function createFormatter({ common }: Locale) {
     formatWeekdayDate,
     formatDay,
     formatTime,
+    formatDateTime: (instant: Instant) => `${formatDate(instant)}, ${formatTime(instant)}`,
     formatTimeRange,
     formatTimeAgo,
     formatDuration,

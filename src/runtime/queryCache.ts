@@ -5,8 +5,8 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
+import { APP_VERSION } from '../utils/appVersion';
 import { SECOND_MS } from '../utils/time';
 
 /**
@@ -36,7 +36,7 @@ export async function restoreQueryCache(queryClient: QueryClient): Promise<void>
     queryClient,
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'gilmoa.queries' }),
     // Another release can expect other response shapes.
-    buster: Constants.expoConfig?.version,
+    buster: APP_VERSION,
   };
   try {
     await persistQueryClientRestore({

@@ -10,3 +10,8 @@ export function formatPhone(text: string): string {
   const groups = [digits.slice(0, 3), digits.slice(3, 7), digits.slice(7)];
   return groups.filter(Boolean).join('-');
 }
+
+/** Hides the middle digits: 010-••••-5678. */
+export function maskPhone(phone: string): string {
+  return `${formatPhone(phone).slice(0, 3)}-••••-${phone.slice(-4)}`;
+}

@@ -2,6 +2,7 @@ import { createApiServer, type ApiServer } from './createApiServer';
 import { addAuthRoutes } from './routes/auth';
 import { addEventRoutes } from './routes/events';
 import { addRewardRoutes } from './routes/rewards';
+import { addSupportRoutes } from './routes/support';
 
 export { Refusal, type ApiServer } from './createApiServer';
 
@@ -11,5 +12,6 @@ export function createDefaultApiServer(): ApiServer {
   addAuthRoutes(server);
   addEventRoutes(server);
   addRewardRoutes(server);
+  addSupportRoutes(server);
   return server;
 }

@@ -5,6 +5,7 @@ import { community } from './en/community';
 import { events } from './en/events';
 import { home } from './en/home';
 import { invite } from './en/invite';
+import { legal } from './en/legal';
 import { notifications } from './en/notifications';
 import { permissions } from './en/permissions';
 import { quiz } from './en/quiz';
@@ -21,6 +22,7 @@ export const en = {
   events,
   home,
   invite,
+  legal,
   notifications,
   permissions,
   quiz,

@@ -6,6 +6,7 @@ import { community } from './ko/community';
 import { events } from './ko/events';
 import { home } from './ko/home';
 import { invite } from './ko/invite';
+import { legal } from './ko/legal';
 import { notifications } from './ko/notifications';
 import { permissions } from './ko/permissions';
 import { quiz } from './ko/quiz';
@@ -22,6 +23,7 @@ export const ko: Locale = {
   events,
   home,
   invite,
+  legal,
   notifications,
   permissions,
   quiz,

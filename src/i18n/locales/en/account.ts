@@ -1,1 +1,46 @@
-export const account = {};
+export const account = {
+  grade: (grade: string) => `Grade ${grade}`,
+  editNickname: 'Edit nickname',
+  nickname: 'Nickname',
+  nicknameHint: 'Shown on your posts and comments.',
+  save: 'Save',
+  inviteTitle: 'Invite a friend',
+  inviteHint: 'You both get 1,000 P',
+  pauseTracking: 'Pause tracking',
+  pausedHint: 'No trips are logged until you resume.',
+  notifications: 'Notifications',
+  on: 'On',
+  off: 'Off',
+  appearance: 'Appearance',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  languages: { system: 'System', en: 'English', ko: '한국어' },
+  systemHint: '“System” follows your phone’s setting.',
+  blockedUsers: 'Blocked users',
+  legal: 'Terms, privacy and licences',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'Tracking stops, and the coupons and parking pin saved on this phone are cleared. Your trips and points stay in your account.',
+  signOutUnsent: (count: number) =>
+    `${count === 1 ? '1 unsent trip stays' : `${count} unsent trips stay`} on this phone until you sign in again.`,
+  reset: 'Reset app data',
+  resetTitle: 'Reset app data?',
+  resetMessage:
+    'This clears what is saved on this phone and loads it again from your account. Your points and uploaded trips are safe, and you stay signed in.',
+  resetUploading: 'Sending unsent trips first…',
+  resetNothingLost: 'Every trip has been sent',
+  resetUnsent: (count: number) =>
+    count === 1 ? '1 unsent trip will be deleted' : `${count} unsent trips will be deleted`,
+  resetRecording: 'The trip in progress will be deleted',
+  resetOffline: 'Trips and coupons come back once you’re online.',
+  resetConfirm: 'Reset',
+  resetDone: 'App data was reset',
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'Your profile, trips, routes, posts and support requests are deleted for good. You also lose:',
+  lostPoints: 'Points',
+  lostCoupons: 'Unused coupons',
+  deleteDone: 'Your account was deleted',
+};

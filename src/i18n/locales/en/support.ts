@@ -1,1 +1,95 @@
-export const support = {};
+export const support = {
+  troubleshooting: 'Troubleshooting',
+  liveCheck: 'Live check',
+  checks: {
+    location: 'Location',
+    motion: 'Physical activity',
+    tracking: 'Tracking',
+    lastFix: 'Last location',
+    unsentTrips: 'Unsent trips',
+    connection: 'Connection',
+    notifications: 'Notifications',
+    app: 'App',
+    system: 'System',
+  },
+  permissionStatuses: {
+    undetermined: 'Not asked yet',
+    denied: 'Not allowed',
+    approximate: 'Approximate only',
+    whenInUse: 'Only while using the app',
+    always: 'Always allowed',
+    granted: 'Allowed',
+  },
+  locationServiceOff: 'Turned off on this phone',
+  trackingStates: { off: 'Off', paused: 'Paused', idle: 'Ready', recording: 'Trip in progress' },
+  noFixYet: 'None yet',
+  noUnsentTrips: 'None',
+  unsentTripCount: (count: number) => (count === 1 ? '1 trip' : `${count} trips`),
+  online: 'Connected',
+  unreachable: "Can't reach Gilmoa",
+  checkPassed: 'OK',
+  checkFailed: 'Needs attention',
+  fix: 'Fix',
+  resume: 'Resume',
+  sendNow: 'Send',
+  recheck: 'Check',
+  stepsTitle: 'Trips or points missing?',
+  steps: {
+    location: {
+      title: 'Turn on location',
+      hint: 'Trips are logged only with precise location set to “Always”.',
+    },
+    restart: {
+      title: 'Restart the app',
+      hint: 'This starts tracking again if your phone stopped it.',
+    },
+    reset: {
+      title: 'Reset app data',
+      hint: 'Loads everything again from your account. Points are safe.',
+    },
+    support: { title: 'Contact support', hint: "Still stuck? Tell us and we'll look into it." },
+  },
+  faqTitle: 'Common questions',
+  faq: [
+    {
+      question: 'Why was a short trip not saved?',
+      answer: 'Trips under 500 m or 2 minutes are not saved, and walking never starts a trip.',
+    },
+    {
+      question: 'When does a trip appear?',
+      answer:
+        'A trip ends after you stand still for 3 minutes or walk for 1 minute. It is scored as soon as your phone is online.',
+    },
+    {
+      question: 'Why did a trip earn so few points?',
+      answer:
+        'Trips earn 1 P per km, up to 100 P a day. Your grade adds a bonus on top, and every 50 km in a day adds 20 P.',
+    },
+    {
+      question: 'My bus ride was logged as a drive',
+      answer: 'Open the trip and choose Transit. You can change the mode for 7 days.',
+    },
+    {
+      question: 'Does Gilmoa drain my battery?',
+      answer:
+        'Between trips it checks your location only every 100 m. GPS runs each second only while you travel. Battery savers can stop tracking, so exclude Gilmoa from them.',
+    },
+  ],
+  contact: 'Contact support',
+  descriptionLabel: 'What happened?',
+  descriptionPlaceholder: 'For example: my drive home at 6 pm yesterday is missing.',
+  descriptionRequired: 'Describe the problem to send it.',
+  descriptionTooLong: 'Shorten the description to send it.',
+  diagnostics: 'Diagnostics',
+  diagnosticsHint: 'Sent with your message. It contains no locations.',
+  send: 'Send',
+  sent: "Sent. We'll reply in the app.",
+  myRequests: 'My requests',
+  request: 'Request',
+  noRequests: 'No requests yet',
+  noRequestsHint: 'Messages you send us and our replies appear here.',
+  ticketStatuses: { open: 'Waiting for reply', answered: 'Answered' },
+  replyAuthor: 'Gilmoa support',
+  awaitingReply: "We've got your message",
+  awaitingReplyHint: 'Our reply will appear here and in your inbox.',
+};

@@ -1,3 +1,46 @@
 import type { Locale } from '../en';
 
-export const account: Locale['account'] = {};
+export const account: Locale['account'] = {
+  grade: (grade) => `${grade}등급`,
+  editNickname: '닉네임 바꾸기',
+  nickname: '닉네임',
+  nicknameHint: '글과 댓글에 표시돼요.',
+  save: '저장',
+  inviteTitle: '친구 초대',
+  inviteHint: '친구와 함께 1,000 P씩 받아요',
+  pauseTracking: '기록 일시정지',
+  pausedHint: '다시 켤 때까지 이동을 기록하지 않아요.',
+  notifications: '알림',
+  on: '켜짐',
+  off: '꺼짐',
+  appearance: '화면 모드',
+  themes: { system: '시스템', light: '라이트', dark: '다크' },
+  language: '언어',
+  languages: { system: '시스템', en: 'English', ko: '한국어' },
+  systemHint: '‘시스템’은 휴대폰 설정을 따라가요.',
+  blockedUsers: '차단한 사용자',
+  legal: '약관, 개인정보, 라이선스',
+  signOut: '로그아웃',
+  signOutTitle: '로그아웃할까요?',
+  signOutMessage:
+    '이동 기록이 멈추고, 이 휴대폰에 저장된 쿠폰과 주차 위치가 지워져요. 이동 기록과 포인트는 계정에 그대로 남아요.',
+  signOutUnsent: (count) => `보내지 못한 이동 ${count}건은 다시 로그인할 때까지 휴대폰에 보관돼요.`,
+  reset: '앱 데이터 초기화',
+  resetTitle: '앱 데이터를 초기화할까요?',
+  resetMessage:
+    '이 휴대폰에 저장된 데이터를 지우고 계정에서 다시 불러와요. 포인트와 업로드된 이동은 안전하고, 로그인도 유지돼요.',
+  resetUploading: '보내지 못한 이동을 먼저 보내는 중…',
+  resetNothingLost: '모든 이동을 보냈어요',
+  resetUnsent: (count) => `보내지 못한 이동 ${count}건이 삭제돼요`,
+  resetRecording: '기록 중인 이동이 삭제돼요',
+  resetOffline: '이동 기록과 쿠폰은 인터넷에 연결되면 다시 보여요.',
+  resetConfirm: '초기화',
+  resetDone: '앱 데이터를 초기화했어요',
+  deleteAccount: '회원 탈퇴',
+  deleteTitle: '정말 탈퇴할까요?',
+  deleteMessage:
+    '프로필, 이동 기록, 경로, 글, 문의 내역이 모두 삭제되고 되돌릴 수 없어요. 아래 혜택도 사라져요.',
+  lostPoints: '포인트',
+  lostCoupons: '사용하지 않은 쿠폰',
+  deleteDone: '탈퇴가 완료됐어요',
+};

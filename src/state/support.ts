@@ -1,0 +1,3 @@
+import { createStoredAtom } from './storedAtoms';
+
+export const supportDraftAtom = createStoredAtom('account', 'supportDraft', '');
