@@ -9,6 +9,7 @@ import type { DevTools } from '../devTools';
 import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
+import { NotificationSection } from './NotificationSection';
 import type { SectionProps } from './sectionProps';
 import { TripsSection } from './TripsSection';
 
@@ -16,6 +17,7 @@ const SECTIONS: ComponentType<SectionProps>[] = [
   AccountSection,
   TripsSection,
   DeviceSection,
+  NotificationSection,
   ClockSection,
 ];
 

@@ -9,6 +9,7 @@ import { clearStoredAtoms, restoreStoredAtoms, type Store } from '../state/store
 import type { Tracker } from '../tracking/tracker';
 import { createQueryClient, restoreQueryCache } from './queryCache';
 import { createSession, type Session } from './session';
+import { startMessageDelivery } from './startMessageDelivery';
 import { startTracker } from './startTracker';
 
 /** The long-lived objects of the app. A headless start creates them without mounting React. */
@@ -57,5 +58,8 @@ export function createRuntime(services: Services): Runtime {
     session.subscribe(clearAccountDataIfSignedOut);
   }
 
-  return { services, api, session, store, queryClient, tracker, restoration: restoreState() };
+  const restoration = restoreState();
+  const runtime = { services, api, session, store, queryClient, tracker, restoration };
+  startMessageDelivery(runtime);
+  return runtime;
 }

@@ -2,18 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createDefaultApiServer, Refusal } from '../../test/apiServer';
 import { advanceTime, renderApp } from '../../test/renderApp';
+import { submitCode, submitPhone } from '../../test/signIn';
 
 async function requestCode(server = createDefaultApiServer()) {
   const app = await renderApp('/sign-in', { server, isSignedIn: false });
-  await userEvent.paste(await screen.findByLabelText('Phone number'), '+82 10 1234 5678');
-  for (const checkbox of screen.getAllByRole('checkbox')) await userEvent.press(checkbox);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await submitPhone();
   return app;
-}
-
-async function submitCode() {
-  await userEvent.paste(await screen.findByLabelText('Code'), '123 456');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
 it('opens onboarding for a signed-out user', async () => {

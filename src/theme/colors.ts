@@ -7,6 +7,7 @@ const sharedColors = {
   transparent: 'transparent',
   barcodeBar: '#000000',
   barcodeSpace: '#ffffff',
+  coin: '#f59e0b',
   suddenStart: '#eab308',
   hardAccel: '#f97316',
   hardBrake: '#dc2626',

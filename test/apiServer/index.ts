@@ -1,6 +1,8 @@
 import { createApiServer, type ApiServer } from './createApiServer';
 import { addAuthRoutes } from './routes/auth';
 import { addEventRoutes } from './routes/events';
+import { addInviteRoutes } from './routes/invites';
+import { addNotificationRoutes } from './routes/notifications';
 import { addRewardRoutes } from './routes/rewards';
 import { addSupportRoutes } from './routes/support';
 
@@ -13,5 +15,7 @@ export function createDefaultApiServer(): ApiServer {
   addEventRoutes(server);
   addRewardRoutes(server);
   addSupportRoutes(server);
+  addInviteRoutes(server);
+  addNotificationRoutes(server);
   return server;
 }

@@ -1,10 +1,14 @@
 import { Stack } from 'expo-router';
 
+import { useNotificationTaps } from '../../hooks/notifications/useNotificationTaps';
+import { usePushRegistration } from '../../hooks/notifications/usePushRegistration';
 import { useTrackerLifecycle } from '../../hooks/tracking/useTrackerLifecycle';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
 /** Mounted for as long as a user is signed in. */
 export function SignedInNavigator() {
   useTrackerLifecycle();
+  usePushRegistration();
+  useNotificationTaps();
   return <Stack screenOptions={useStackOptions()} />;
 }

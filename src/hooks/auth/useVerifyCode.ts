@@ -3,15 +3,17 @@ import { useAtom } from 'jotai';
 
 import { verifySmsCode } from '../../api/auth';
 import { inviteCodeAtom } from '../../state/signIn';
+import { useShowInviteResult } from '../invite/useShowInviteResult';
 import { CURRENT_USER_KEY } from '../useCurrentUser';
 import { useRuntime } from '../useRuntime';
 
 export function useVerifyCode(phone: string): UseMutationResult<void, Error, string> {
   const { api, session, queryClient } = useRuntime();
   const [inviteCode, setInviteCode] = useAtom(inviteCodeAtom);
+  const showInviteResult = useShowInviteResult();
   return useMutation({
     mutationFn: async (code) => {
-      const { token, user } = await verifySmsCode(api, {
+      const { token, user, inviteResult } = await verifySmsCode(api, {
         phone,
         code,
         inviteCode: inviteCode.trim() || undefined,
@@ -21,6 +23,7 @@ export function useVerifyCode(phone: string): UseMutationResult<void, Error, str
       queryClient.setQueryData(CURRENT_USER_KEY, user);
       await session.signIn({ token, userId: user.id });
       setInviteCode('');
+      if (inviteResult) showInviteResult(inviteResult);
     },
   });
 }

@@ -22,6 +22,7 @@ export function addAuthRoutes(server: ApiServer): void {
   server.handle('post', '/auth/sms/verify', () => ({
     token: TEST_CREDENTIALS.token,
     user: buildUser(),
+    inviteResult: null,
   }));
   server.handle('delete', '/auth/session', () => {});
   server.handle('get', '/me', () => buildUser());

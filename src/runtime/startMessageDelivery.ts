@@ -1,0 +1,55 @@
+import { ApiError, NetworkError } from '../api/errors';
+import { fetchAlerts } from '../api/notifications';
+import { LOCALES } from '../i18n';
+import type { PushMessage } from '../services/pushChannel';
+import { shownMessageIdsAtom } from '../state/notifications';
+import { languageAtom } from '../state/settings';
+import type { Runtime } from './createRuntime';
+
+// Ten times the length of the server's alert list.
+const MAX_SHOWN_ID_COUNT = 200;
+
+/** Shows each message once. It runs without React, so it also works after a headless upload. */
+export function startMessageDelivery(runtime: Runtime): void {
+  const { api, queryClient, restoration, session, store, tracker } = runtime;
+  const { notificationCenter, permissions, pushChannel } = runtime.services;
+  let isRefreshQueued = false;
+
+  /** A message can mean new points, coupons or comments. A batch causes one refresh. */
+  function queueRefresh(): void {
+    if (isRefreshQueued) return;
+    isRefreshQueued = true;
+    void Promise.resolve().then(() => {
+      isRefreshQueued = false;
+      return queryClient.invalidateQueries();
+    });
+  }
+
+  function showMessage(message: PushMessage): void {
+    const shownIds = store.get(shownMessageIdsAtom);
+    if (shownIds.includes(message.id)) return;
+    store.set(shownMessageIdsAtom, [...shownIds, message.id].slice(-MAX_SHOWN_ID_COUNT));
+    const channelName = LOCALES[store.get(languageAtom)].notifications.kinds[message.kind];
+    notificationCenter.show(message, channelName).catch(console.error);
+    queueRefresh();
+  }
+
+  async function showMissedMessages(): Promise<void> {
+    await restoration;
+    if ((await permissions.getSnapshot()).notifications.status !== 'granted') return;
+    const sessionState = session.getState();
+    const messages = await fetchAlerts(api);
+    if (session.getState() === sessionState) messages.forEach(showMessage);
+  }
+
+  pushChannel.onMessage(showMessage);
+  tracker.subscribeToUploads(() => {
+    showMissedMessages().catch((error: unknown) => {
+      // After a failed request, the next upload or foreground delivers the same messages.
+      if (!(error instanceof NetworkError || error instanceof ApiError)) console.error(error);
+    });
+  });
+  session.subscribe(({ status }) => {
+    if (status === 'signedOut') notificationCenter.dismiss().catch(console.error);
+  });
+}
