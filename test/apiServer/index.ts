@@ -5,6 +5,7 @@ import { addInviteRoutes } from './routes/invites';
 import { addNotificationRoutes } from './routes/notifications';
 import { addRewardRoutes } from './routes/rewards';
 import { addSupportRoutes } from './routes/support';
+import { addTripRoutes } from './routes/trips';
 
 export { Refusal, type ApiServer } from './createApiServer';
 
@@ -17,5 +18,6 @@ export function createDefaultApiServer(): ApiServer {
   addSupportRoutes(server);
   addInviteRoutes(server);
   addNotificationRoutes(server);
+  addTripRoutes(server);
   return server;
 }

@@ -80,6 +80,7 @@ async def build_trip_detail(session: AsyncSession, *, trip: Trip) -> TripDetailR
             )
             for segment in route.segments
         ],
+        end_coordinate=Coordinate(lat=route.end_lat, lon=route.end_lon),
         speeds_kmh=route.speeds_kmh,
         average_speed_kmh=round(full_distance_km * SECONDS_PER_HOUR / max(trip.duration_s, 1), 1),
         top_speed_kmh=route.top_speed_kmh,

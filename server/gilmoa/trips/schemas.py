@@ -110,6 +110,7 @@ class PointsBreakdown(ApiModel):
 
 class TripDetailResponse(TripResponse):
     route: list[RouteSegment]
+    end_coordinate: Coordinate
     speeds_kmh: Annotated[
         list[float], Field(description="Mean speeds over equal intervals from startAt to endAt.")
     ]

@@ -1,3 +1,128 @@
 import type { Locale } from '../en';
 
-export const trips: Locale['trips'] = {};
+export const trips: Locale['trips'] = {
+  report: '리포트',
+  empty: '아직 기록이 없어요. 출발하면 알아서 기록할게요.',
+  troubleshoot: '이동이 기록되지 않나요?',
+  safety: '안전',
+  eco: '에코',
+  notCounted: '집계 제외',
+  pending: {
+    uploading: '업로드 중…',
+    refused: '전송 실패',
+    savedOnPhone: '기기에 저장됨',
+    uploadingTitle: '휴대폰에 안전하게 저장했어요',
+    uploadingHint: '인터넷에 연결되면 자동으로 업로드되고, 점수와 포인트가 바로 반영돼요.',
+    refusedTitle: '이 기록을 업로드하지 못했어요',
+    discard: '기록 버리기',
+    discardHint: '버리면 경로가 휴대폰에서 완전히 삭제되고, 포인트는 적립되지 않아요.',
+  },
+  rejections: {
+    impossibleSpeed: {
+      title: '속도 이상',
+      message: 'GPS 오류나 고속열차 탑승으로 200km/h가 넘는 속도가 기록되어 집계하지 못했어요.',
+    },
+    locationJump: {
+      title: 'GPS 오류',
+      message: '위치가 차로 갈 수 없는 속도로 1km 넘게 튀어서 집계하지 못했어요.',
+    },
+    inFuture: {
+      title: '시간 오류',
+      message: '도착 시각이 미래로 기록됐어요. 휴대폰의 날짜와 시간을 자동으로 설정해 주세요.',
+    },
+    beforeAccount: {
+      title: '가입 전 기록',
+      message: '가입하기 전 날짜로 기록됐어요. 휴대폰의 날짜와 시간이 맞는지 확인해 주세요.',
+    },
+    tooShort: {
+      title: '짧은 이동',
+      message: '0.5km 이상, 2분 이상 이동해야 집계돼요.',
+    },
+    duplicate: {
+      title: '중복 기록',
+      message: '같은 시간의 기록이 이미 있어요. 휴대폰이 여러 대여도 한 번만 집계돼요.',
+    },
+  },
+  detailTitle: '이동 기록',
+  notFound: '기록을 찾을 수 없어요',
+  notFoundHint: '이미 삭제되었을 수 있어요.',
+  startMarker: '출발 지점',
+  endMarker: '도착 지점',
+  pointsEarned: (points) => `${points} 적립`,
+  mode: {
+    label: '이동 수단',
+    editableUntil: (date) => `이동 수단은 ${date}까지 바꿀 수 있어요.`,
+    lockedSince: (date) => `이동 수단 변경 기간이 ${date}에 끝났어요.`,
+  },
+  stats: {
+    time: '시간',
+    average: '평균 속도',
+    top: '최고 속도',
+    co2: 'CO₂',
+    savedCo2: (mass) => `운전할 때보다 CO₂를 ${mass} 줄였어요.`,
+    addedCo2: (mass) => `거친 운전으로 CO₂가 ${mass} 늘었어요.`,
+    noAddedCo2: '부드럽게 운전해서 추가 배출이 없었어요.',
+  },
+  speedChart: {
+    title: '속도',
+    summary: (average, top) => `속도 그래프: 평균 ${average}, 최고 ${top}`,
+  },
+  gap: {
+    title: '신호가 끊긴 구간이 있어요',
+    message: '점선 구간도 직선 거리로 집계했어요.',
+  },
+  overlap: {
+    title: '이미 집계된 구간이 있어요',
+    message: (distance) => `이 경로 중 ${distance}는 다른 기록에 포함됐어요.`,
+  },
+  eventTypes: {
+    suddenStart: '급출발',
+    hardAccel: '급가속',
+    hardBrake: '급감속',
+    speeding: '과속',
+  },
+  eventList: {
+    title: '위험 운전',
+    penaltyHeading: '안전 점수',
+    speedingPeak: (speed) => `1분, 최고 ${speed}`,
+    showAll: (count) => `${count}건 모두 보기`,
+    noneTitle: '부드러운 운전이었어요',
+    noneHint: '급출발, 급가속, 급감속, 과속이 없었어요.',
+  },
+  points: {
+    title: '포인트 적립 내역',
+    base: '기본 포인트',
+    baseHint: (distance) => `${distance} · 1km마다 1 P`,
+    cappedBaseHint: (cap) => `하루 한도 ${cap}를 모두 채웠어요`,
+    gradeBonus: (grade) => `${grade}등급 보너스`,
+    gradeBonusHint: (percent) => `기본 포인트의 ${percent}%`,
+    noGradeBonusHint: 'C등급부터 보너스를 받아요',
+    distanceBonus: '거리 보너스',
+    distanceBonusHint: (stepKm) => `하루 ${stepKm}km를 채울 때마다`,
+  },
+  deletion: {
+    action: '기록 삭제',
+    title: '이 기록을 삭제할까요?',
+    warning: '경로가 완전히 삭제되고, 되돌릴 수 없어요.',
+    pointsWarning: (points) =>
+      `경로와 점수가 삭제되고, 적립된 ${points}도 회수돼요. 되돌릴 수 없어요.`,
+    done: '기록을 삭제했어요',
+  },
+  parking: {
+    title: '주차 위치',
+    lastParking: '최근 주차',
+    noneYet: '아직 없어요',
+    savedAfterDrive: '주차하면 저장돼요',
+    empty: '아직 주차 위치가 없어요',
+    emptyHint: '운전이 끝나면 주차한 곳을 지도에 표시해 드려요.',
+    pin: '내 차 위치',
+    unconfirmed: '확인 전',
+    unconfirmedPin: '최근 이동의 도착 지점, 확인 전',
+    unconfirmedHint:
+      '아직 업로드되지 않은 최근 이동이 여기서 끝났어요. 운전하셨다면 차는 이곳에 있어요.',
+    directions: '길찾기',
+    unconfirmedDirections: '확인 전 위치로 길찾기',
+    noMapsApp: '지도 앱을 열 수 없어요. 지도 앱을 설치한 뒤 다시 시도해 주세요.',
+    viewTrip: '이동 기록 보기',
+  },
+};

@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { useParking } from '../../hooks/parking/useParking';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLocale } from '../../hooks/useLocale';
+import { useNow } from '../../hooks/useNow';
+import { MINUTE_MS } from '../../utils/time';
+import { Card, Column, IconTile, Text } from '../ui';
+
+/** The tile on Home. */
+export function ParkingCard() {
+  const { common, trips } = useLocale();
+  const { formatTime, formatTimeAgo } = useFormatter();
+  const router = useRouter();
+  const nowMs = useNow(MINUTE_MS);
+  const { query, locations } = useParking();
+  const [location] = locations;
+  const { parking } = trips;
+
+  function describeLocation(): [value: string, detail: string] {
+    if (location) {
+      const { timeMs, isConfirmed } = location;
+      return [formatTime(timeMs), isConfirmed ? formatTimeAgo(timeMs, nowMs) : parking.unconfirmed];
+    }
+    if (query.data === null) return [parking.noneYet, parking.savedAfterDrive];
+    return ['–', query.isError ? common.loadFailed : common.loading];
+  }
+
+  const [value, detail] = describeLocation();
+  return (
+    <Card
+      accessibilityLabel={`${parking.lastParking}, ${value}, ${detail}`}
+      onPress={() => router.push('/parking')}
+      style={styles.card}
+    >
+      <IconTile name="location" />
+      <Column gap="xxs">
+        <Text variant="caption">{parking.lastParking}</Text>
+        <Text variant="heading">{value}</Text>
+        <Text variant="caption">{detail}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});
