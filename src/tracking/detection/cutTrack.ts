@@ -1,4 +1,5 @@
 import type { TrackPoint } from '../../services/trackBuffer';
+import { calculateDistanceM } from '../../utils/geo';
 import { SECOND_MS } from '../../utils/time';
 import type { TripRange } from './detectorState';
 import { calculateSpeedKmh, calculateTravelledM, isPrecise, measureSegment } from './segment';
@@ -53,7 +54,7 @@ function clearFalseZeroSpeed(point: TrackPoint, index: number, points: TrackPoin
   return isFalse ? { ...point, speedKmh: null } : point;
 }
 
-/** Returns the track of `range` as it is uploaded, or null if it is below either minimum. */
+/** Returns the track of `range` as it is uploaded, or null if it is not a trip. */
 export function cutTrack(draftPoints: TrackPoint[], range: TripRange): Track | null {
   const trackPoints = selectPoints(
     draftPoints.filter(
@@ -70,5 +71,11 @@ export function cutTrack(draftPoints: TrackPoint[], range: TripRange): Track | n
   );
   const durationMs = lastPoint.timestampMs - firstPoint.timestampMs;
   if (distanceM < MIN_TRIP_DISTANCE_M || durationMs < MIN_TRIP_DURATION_MS) return null;
+
+  // Indoors, a Wi-Fi position can alternate between two places, which adds up to a round trip.
+  const hasRideEvidence =
+    range.wasInVehicle || trackPoints.some(({ speedKmh }) => (speedKmh ?? 0) > MOVING_SPEED_KMH);
+  const isRoundTrip = calculateDistanceM(firstPoint, lastPoint) < MIN_TRIP_DISTANCE_M;
+  if (isRoundTrip && !hasRideEvidence) return null;
   return { trackPoints, firstPoint, lastPoint, distanceM };
 }

@@ -75,6 +75,7 @@ export interface TripRange {
   startMs: number;
   endMs: number;
   isCyclingDominant: boolean;
+  wasInVehicle: boolean;
 }
 
 /** The result of one event. The rule functions build it up on a private copy of the state. */

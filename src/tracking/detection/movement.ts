@@ -42,6 +42,7 @@ export function closeMovement({ state, closedRanges }: DetectorStep): void {
       startMs: movement.startMs,
       endMs: movement.endMs,
       isCyclingDominant: isCyclingDominant(movement),
+      wasInVehicle: movement.endTotals.inVehicleMs > movement.startTotals.inVehicleMs,
     });
   }
   state.movement = null;

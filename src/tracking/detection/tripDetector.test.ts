@@ -210,6 +210,15 @@ describe('bad fixes', () => {
     expect(await listTrips(builder.stand(200))).toEqual([]);
   });
 
+  it('starts no trip when an indoor position alternates between two places', async () => {
+    const builder = beginRecording();
+    for (let index = 0; index < 3; index += 1) {
+      builder.loseSignal(20, 450).stand(60).loseSignal(20, -450).stand(60);
+    }
+
+    expect(await listTrips(builder.stand(200))).toEqual([]);
+  });
+
   it('drops repeated timestamps', async () => {
     const recording = beginDrive().build();
 
