@@ -1,0 +1,73 @@
+import { TEST_LOGINS } from '../dev/testLogins';
+import { expect, test } from './support/fixtures';
+
+const CODE_PATTERN = /^\d{4}( \d{4}){3}$/;
+
+test.beforeEach(async ({ phone, api }) => {
+  await phone.openSignedIn('/rewards', { phone: TEST_LOGINS.emptyAccount });
+  await api.post('/dev/points', { headers: phone.authorization, data: { amount: 5000 } });
+  // The stored balance of 0 P counts as fresh for a moment, so the app starts without its cache.
+  await phone.page.addInitScript(() => localStorage.removeItem('gilmoa.queries'));
+  await phone.open('/rewards');
+  await expect(phone.page.getByLabel('Your points 5,000 P')).toBeVisible();
+});
+
+test('redeeming a 3,000 P coupon leaves 2,000 P, saves its code and disables the button', async ({
+  page,
+  phone,
+}) => {
+  await phone.pressButton(/^Iced americano/);
+  await phone.pressButton('Redeem for 3,000 P');
+  const code = await phone.getText(CODE_PATTERN).innerText();
+  await phone.pressButton('Done');
+
+  await expect(page.getByLabel('Your points 2,000 P')).toBeVisible();
+
+  await phone.pressButton(/^Iced americano/);
+  await expect(page.getByRole('button', { name: 'Redeem for 3,000 P' })).toBeDisabled();
+  await phone.pressButton('Close');
+
+  await phone.pressButton('My coupons · 1');
+  await phone.pressButton(/^Iced americano, Ready to use/);
+  await expect(phone.getText(code)).toBeVisible();
+});
+
+test('a redemption whose response is lost is charged once', async ({ page, phone }) => {
+  await page.route(
+    (url) => url.pathname === '/redemptions' && url.search === '',
+    async (route) => {
+      await route.fetch();
+      await route.abort('timedout');
+    },
+  );
+
+  await phone.pressButton(/^Berry doughnut/);
+  await phone.pressButton('Redeem for 1,500 P');
+
+  await expect(phone.getText(CODE_PATTERN)).toBeVisible();
+  await phone.pressButton('Done');
+  await expect(page.getByLabel('Your points 3,500 P')).toBeVisible();
+});
+
+test('a coupon that gets no code is refunded after 24 hours', async ({ page, phone }) => {
+  await phone.pressButton(/^Parking, 1 hour/);
+  await phone.pressButton('Redeem for 1,000 P');
+  await expect(phone.getText('Code on its way')).toBeVisible();
+
+  await phone.setTime('2027-01-15T12:00:00+09:00');
+  await phone.open('/history');
+
+  await expect(page.getByLabel('Your points 5,000 P')).toBeVisible();
+  await phone.pressButton(/Refund.*\+1,000 P/);
+  await expect(phone.getText(/1,000 P went back to your balance/)).toBeVisible();
+});
+
+test('checking in to an event adds its reward to the balance', async ({ page, phone }) => {
+  await phone.open('/events');
+
+  await phone.pressButton(/^Say hello/);
+  await phone.pressButton('Check in for 50 P');
+  await phone.pressButton('See point history');
+
+  await expect(page.getByLabel('Your points 5,050 P')).toBeVisible();
+});

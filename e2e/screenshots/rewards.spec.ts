@@ -1,0 +1,77 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+test('catalog and redemption @tabs', async ({ page, phone, strings: { common, rewards } }) => {
+  await phone.openSignedIn('/rewards');
+  await expect(phone.getText('Iced americano')).toBeVisible();
+  await captureScreen(page, 'rewards');
+  await captureScreen(page, 'rewards-full', { isFullHeight: true });
+
+  await phone.pressButton(/^Steel tumbler/);
+  await expect(phone.getText(rewards.redeem.missingPoints)).toBeVisible();
+  await captureScreen(page, 'rewards-sheet-insufficient');
+  await phone.pressButton(common.close);
+
+  await phone.pressButton(/^Iced americano/);
+  await expect(phone.getText(rewards.redeem.finalHint)).toBeVisible();
+  await captureScreen(page, 'rewards-sheet-confirm');
+  await phone.setOnline(false);
+  await captureScreen(page, 'rewards-sheet-offline');
+  await phone.setOnline(true);
+
+  await phone.pressButton(rewards.redeem.confirm('3,000 P'));
+  await expect(phone.getText(rewards.redeem.redeemed)).toBeVisible();
+  await captureScreen(page, 'rewards-sheet-issued');
+});
+
+test('coupons and history', async ({ page, phone, apiUrl, strings: { common, rewards } }) => {
+  const { statuses, filters } = rewards.coupons;
+  // The issuer of the dev server never fails, so a failed copy of the first coupon is added.
+  await page.route(`${apiUrl}/redemptions?isActive=true*`, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.items.push({ ...json.items[0], id: 'failed', state: 'failed' });
+    await route.fulfill({ response, json });
+  });
+  await phone.openSignedIn('/coupons');
+  await expect(phone.getText(statuses.issued)).toBeVisible();
+  await captureScreen(page, 'coupons');
+
+  for (const status of ['issued', 'pending', 'failed']) {
+    await phone.getText(statuses[status]).click();
+    await captureScreen(page, `coupons-${status}`);
+    await phone.pressButton(common.close);
+  }
+
+  await page.getByRole('radio', { name: filters.past }).click();
+  await captureScreen(page, 'coupons-past');
+
+  await phone.open('/history');
+  await expect(phone.getText(common.today)).toBeVisible();
+  await captureScreen(page, 'history');
+});
+
+test('rewards without content', async ({ page, phone, apiUrl, strings: { common, rewards } }) => {
+  await phone.openSignedIn('/coupons', { phone: TEST_LOGINS.emptyAccount });
+  await expect(phone.getText(rewards.coupons.empty.active.title)).toBeVisible();
+  await captureScreen(page, 'coupons-empty');
+
+  await phone.open('/history');
+  await expect(phone.getText(rewards.entries.emptyTitle)).toBeVisible();
+  await captureScreen(page, 'history-empty');
+
+  const heldRoute = new Promise((resolve) => page.route(`${apiUrl}/rewards`, resolve, { times: 1 }));
+  await phone.open('/rewards');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'rewards-loading');
+
+  await (await heldRoute).fulfill({ status: 500 });
+  await expect(phone.getText(common.loadFailed)).toBeVisible();
+  await captureScreen(page, 'rewards-error');
+
+  await phone.pressButton(common.retry);
+  await page.getByRole('radio', { name: rewards.catalog.filters.affordable }).click();
+  await expect(phone.getText(rewards.catalog.noneAffordableTitle)).toBeVisible();
+  await captureScreen(page, 'rewards-none-affordable');
+});
