@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gilmoa.database import Base, UserId
@@ -67,6 +67,14 @@ class PointEntry(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "user_id", "created_at", "id"),
+        # Debits are rare, so listing them would otherwise scan all of a user's entries.
+        Index(
+            "ix_point_entries_debits",
+            "user_id",
+            "created_at",
+            "id",
+            postgresql_where=text("amount <= 0"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

@@ -357,6 +357,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_point_entries_debits",
+        "point_entries",
+        ["user_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("amount <= 0"),
+    )
+    op.create_index(
         op.f("ix_point_entries_user_id_created_at_id"),
         "point_entries",
         ["user_id", "created_at", "id"],
@@ -870,6 +877,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
     op.drop_table("posts")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
+    op.drop_index(
+        "ix_point_entries_debits",
+        table_name="point_entries",
+        postgresql_where=sa.text("amount <= 0"),
+    )
     op.drop_table("point_entries")
     op.drop_index(
         op.f("ix_partner_codes_item_id_id"),
