@@ -50,16 +50,16 @@ test('a redemption whose response is lost is charged once', async ({ page, phone
 });
 
 test('a coupon that gets no code is refunded after 24 hours', async ({ page, phone }) => {
-  await phone.pressButton(/^Parking, 1 hour/);
-  await phone.pressButton('Redeem for 1,000 P');
+  await phone.pressButton(/^Mint chip cone/);
+  await phone.pressButton('Redeem for 2,000 P');
   await expect(phone.getText('Code on its way')).toBeVisible();
 
   await phone.setTime('2027-01-15T12:00:00+09:00');
   await phone.open('/history');
 
   await expect(page.getByLabel('Your points 5,000 P')).toBeVisible();
-  await phone.pressButton(/Refund.*\+1,000 P/);
-  await expect(phone.getText(/1,000 P went back to your balance/)).toBeVisible();
+  await phone.pressButton(/Refund.*\+2,000 P/);
+  await expect(phone.getText(/2,000 P went back to your balance/)).toBeVisible();
 });
 
 test('checking in to an event adds its reward to the balance', async ({ page, phone }) => {

@@ -61,7 +61,9 @@ test('rewards without content', async ({ page, phone, apiUrl, strings: { common,
   await expect(phone.getText(rewards.entries.emptyTitle)).toBeVisible();
   await captureScreen(page, 'history-empty');
 
-  const heldRoute = new Promise((resolve) => page.route(`${apiUrl}/rewards`, resolve, { times: 1 }));
+  const heldRoute = new Promise((resolve) =>
+    page.route(`${apiUrl}/rewards`, resolve, { times: 1 }),
+  );
   await phone.open('/rewards');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'rewards-loading');

@@ -26,6 +26,15 @@ it('starts a new day at midnight in Seoul', async () => {
   expect(screen.getByText('Yesterday')).toBeVisible();
 });
 
+it('lists a trip before its bonus', async () => {
+  await renderHistory([
+    buildPointEntry({ id: 'entry-2', kind: 'gradeBonus', reason: 'bonus', amount: 9 }),
+    buildPointEntry({ id: 'entry-1', amount: 18 }),
+  ]);
+
+  expect((await screen.findAllByText(/^\+/))[0]).toHaveTextContent('+18 P');
+});
+
 it.each([
   ['gradeBonus', 'bonus', 'Grade bonus', '/trips/source-1'],
   ['comment', 'community', 'Comment', '/posts/source-1'],

@@ -13,12 +13,16 @@ import {
   SegmentedControl,
   Text,
 } from '../components/ui';
-import { ENTRY_FILTERS, usePointEntries, type EntryFilter } from '../hooks/rewards/usePointEntries';
+import {
+  ENTRY_FILTERS,
+  groupEntriesByDay,
+  usePointEntries,
+  type EntryFilter,
+} from '../hooks/rewards/usePointEntries';
 import { useFormatter } from '../hooks/useFormatter';
 import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
 import { listPagedItems } from '../hooks/usePagedQuery';
-import { groupBySeoulDate } from '../utils/groupBySeoulDate';
 import { HOUR_MS } from '../utils/time';
 
 export function HistoryScreen() {
@@ -33,7 +37,7 @@ export function HistoryScreen() {
     <Screen title={entries.title}>
       <PagedList
         query={query}
-        data={groupBySeoulDate(listPagedItems(query.data), (entry) => entry.createdAt)}
+        data={groupEntriesByDay(listPagedItems(query.data))}
         keyExtractor={(day) => day.date}
         renderItem={({ item: day }) => (
           <Column gap="sm">

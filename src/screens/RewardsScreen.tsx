@@ -26,7 +26,7 @@ export function RewardsScreen() {
   const { catalog } = rewards;
   const queryClient = useQueryClient();
   const catalogQuery = useCatalog();
-  const balance = useCurrentUser().data?.pointsBalance ?? 0;
+  const balance = useCurrentUser().data?.pointsBalance;
   const redemption = useRedemption();
   const [filter, setFilter] = useState<CatalogFilter>('all');
 
@@ -72,7 +72,7 @@ export function RewardsScreen() {
         skeletonHeights={[184, 184]}
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       />
-      <RedeemSheet redemption={redemption} balance={balance} />
+      <RedeemSheet redemption={redemption} />
     </Screen>
   );
 }

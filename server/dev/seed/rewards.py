@@ -37,7 +37,6 @@ SAMPLE_ITEMS = [
         cost_points=1_000,
         stock=80,
         draw=illustrations.draw_parking_sign,
-        has_codes=False,
     ),
     SampleItem(
         "Berry doughnut",
@@ -54,6 +53,7 @@ SAMPLE_ITEMS = [
         cost_points=2_000,
         stock=60,
         draw=illustrations.draw_ice_cream,
+        has_codes=False,
     ),
     SampleItem(
         "Iced americano",
@@ -122,12 +122,12 @@ async def seed_rewards(seed: SeedContext) -> None:
         sample.title: await create_sample_item(seed, sample, random) for sample in SAMPLE_ITEMS
     }
 
-    used = await redeem_as_commuter(seed, items["Mint chip cone"], age=timedelta(days=19, hours=2))
+    used = await redeem_as_commuter(seed, items["Parking, 1 hour"], age=timedelta(days=19, hours=2))
     used.is_used = True
-    expired = await redeem_as_commuter(seed, items["Parking, 1 hour"], age=timedelta(days=9))
+    expired = await redeem_as_commuter(seed, items["Mint chip cone"], age=timedelta(days=9))
     await refund_redemption(seed.session, expired, now=expired.refund_due_at)
     await redeem_as_commuter(seed, items["Berry doughnut"], age=timedelta(days=2, hours=3))
-    await redeem_as_commuter(seed, items["Parking, 1 hour"], age=timedelta(minutes=40))
+    await redeem_as_commuter(seed, items["Mint chip cone"], age=timedelta(minutes=40))
 
 
 async def create_sample_item(seed: SeedContext, sample: SampleItem, random: Random) -> CatalogItem:

@@ -14,11 +14,9 @@ interface EventDetailsProps {
 
 export function EventDetails({ event }: EventDetailsProps) {
   const { events } = useLocale();
-  const { formatSignedPoints, formatDate, formatTime } = useFormatter();
+  const { formatSignedPoints, formatDateTime } = useFormatter();
   const { goal, progress } = useEventSummary(event);
   const isCheckIn = event.ruleKind === 'check_in';
-  const formatInstant = (instant: number | string) =>
-    `${formatDate(instant)} ${formatTime(instant)}`;
 
   return (
     <>
@@ -51,12 +49,12 @@ export function EventDetails({ event }: EventDetailsProps) {
         <Text variant="caption">{events.rules[event.ruleKind].hint}</Text>
       </Card>
       <ListGroup>
-        <ListRow title={events.startLabel} value={formatInstant(event.startAt)} />
-        <ListRow title={events.endLabel} value={formatInstant(getLastInstantMs(event.endAt))} />
+        <ListRow title={events.startLabel} value={formatDateTime(event.startAt)} />
+        <ListRow title={events.endLabel} value={formatDateTime(getLastInstantMs(event.endAt))} />
         {!isCheckIn && (
           <ListRow
             title={events.claimEndLabel}
-            value={formatInstant(getLastInstantMs(event.claimEndAt))}
+            value={formatDateTime(getLastInstantMs(event.claimEndAt))}
           />
         )}
       </ListGroup>

@@ -1,17 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { CatalogItem } from '../../api/rewards';
+import { getMissingPoints } from '../../hooks/rewards/useCatalog';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme';
-import { Card, Column, Pill, Row, Text } from '../ui';
+import { Card, Column, Row, Text } from '../ui';
 import { ITEM_IMAGE_ASPECT_RATIO, ItemImage } from './ItemImage';
 
 const LOW_STOCK_THRESHOLD = 10;
 
 interface CatalogCardProps {
   item: CatalogItem;
-  balance: number;
+  balance: number | undefined;
   onPress: () => void;
 }
 
@@ -19,7 +20,7 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
   const { catalog } = useLocale().rewards;
   const { formatNumber, formatPoints } = useFormatter();
   const isSoldOut = item.stock === 0;
-  const missingPoints = item.costPoints - balance;
+  const missingPoints = getMissingPoints(item, balance);
   const cost = formatPoints(item.costPoints);
   const stockLabel = isSoldOut
     ? catalog.soldOut
@@ -35,11 +36,6 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
       style={styles.card}
     >
       <ItemImage item={item} isDimmed={isSoldOut} style={styles.image} />
-      {stockLabel && (
-        <View style={styles.stock}>
-          <Pill label={stockLabel} color={isSoldOut ? 'onSurface' : 'caution'} />
-        </View>
-      )}
       <Column gap="xxs" style={styles.body}>
         <Text variant="caption" numberOfLines={1}>
           {item.partnerName}
@@ -47,10 +43,15 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
         <Text variant="bodyStrong" numberOfLines={2}>
           {item.title}
         </Text>
-        <Row justify="space-between" align="baseline" isWrapping style={styles.costRow}>
+        <Row justify="space-between" align="baseline" gap="xxs" isWrapping>
           <Text variant="bodyStrong" color={isSoldOut ? 'onSurfaceVariant' : 'primaryText'}>
             {cost}
           </Text>
+          {stockLabel && (
+            <Text variant="captionStrong" color={isSoldOut ? 'onSurface' : 'caution'}>
+              {stockLabel}
+            </Text>
+          )}
           {missingLabel && <Text variant="caption">{missingLabel}</Text>}
         </Row>
       </Column>
@@ -61,7 +62,5 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
   image: { aspectRatio: ITEM_IMAGE_ASPECT_RATIO },
-  stock: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   body: { padding: spacing.md },
-  costRow: { columnGap: spacing.xs, rowGap: 0 },
 });

@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { Button, Column, Notice, Text } from '../ui';
 import { Barcode } from './Barcode';
 import { COUPON_STATUS_STYLES } from './couponStatus';
+import { ItemHeader } from './ItemHeader';
 
 interface CouponDetailsProps {
   coupon: Coupon;
@@ -16,24 +17,27 @@ interface CouponDetailsProps {
 export function CouponDetails({ coupon }: CouponDetailsProps) {
   const { common, rewards } = useLocale();
   const { coupons } = rewards;
-  const { formatPoints, formatDate, formatTime } = useFormatter();
+  const { formatPoints, formatDateTime } = useFormatter();
   const [isCopied, setIsCopied] = useState(false);
   const { code, state, item, refundDueAt } = coupon;
 
   if (code === null) {
     const cost = formatPoints(coupon.costPoints);
     const cause = state === 'failed' ? coupons.failedHint : coupons.pendingHint;
-    const refundTime = `${formatDate(refundDueAt)} ${formatTime(refundDueAt)}`;
+    const refundTime = formatDateTime(refundDueAt);
     return (
-      <Notice
-        {...COUPON_STATUS_STYLES[state]}
-        title={coupons.statuses[state]}
-        message={
-          state === 'refunded'
-            ? coupons.refundedHint(cost)
-            : `${cause} ${coupons.refundPromise(cost, refundTime)}`
-        }
-      />
+      <>
+        <ItemHeader item={item} caption={`${cost} · ${formatDateTime(coupon.createdAt)}`} />
+        <Notice
+          {...COUPON_STATUS_STYLES[state]}
+          title={coupons.statuses[state]}
+          message={
+            state === 'refunded'
+              ? coupons.refundedHint(cost)
+              : `${cause} ${coupons.refundPromise(cost, refundTime)}`
+          }
+        />
+      </>
     );
   }
 

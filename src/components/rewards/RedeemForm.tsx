@@ -1,44 +1,33 @@
-import { StyleSheet } from 'react-native';
-
 import { NetworkError } from '../../api/errors';
 import type { CatalogItem } from '../../api/rewards';
+import { getMissingPoints } from '../../hooks/rewards/useCatalog';
 import type { Redemption } from '../../hooks/rewards/useRedemption';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
-import { radius, spacing } from '../../theme';
-import { Button, Card, Column, Divider, ErrorText, Notice, Row, Text } from '../ui';
-import { ITEM_IMAGE_ASPECT_RATIO, ItemImage } from './ItemImage';
-
-const IMAGE_WIDTH = 120;
+import { Button, ErrorText, Notice, Text } from '../ui';
+import { CostSummary } from './CostSummary';
+import { ItemHeader } from './ItemHeader';
 
 interface RedeemFormProps {
   item: CatalogItem;
-  balance: number;
   redemption: Redemption;
 }
 
-export function RedeemForm({ item, balance, redemption }: RedeemFormProps) {
+export function RedeemForm({ item, redemption }: RedeemFormProps) {
   const { common, rewards } = useLocale();
   const { redeem, catalog } = rewards;
   const { formatNumber, formatPoints } = useFormatter();
   const isOnline = useIsOnline();
+  const balance = useCurrentUser().data?.pointsBalance;
   const { error } = redemption;
-  const balanceAfter = balance - item.costPoints;
 
   function getRefusalReason(): string | null {
     if (!redemption.isItemListed) return redeem.unavailableHint;
     if (item.stock === 0) return redeem.soldOutHint;
-    return balanceAfter < 0 ? redeem.needMore(formatPoints(-balanceAfter)) : null;
-  }
-
-  function renderAmount(label: string, points: number) {
-    return (
-      <Row justify="space-between" isWrapping>
-        <Text color="onSurfaceVariant">{label}</Text>
-        <Text variant="bodyStrong">{formatPoints(points)}</Text>
-      </Row>
-    );
+    const missingPoints = getMissingPoints(item, balance);
+    return missingPoints > 0 ? redeem.needMore(formatPoints(missingPoints)) : null;
   }
 
   const refusalReason = getRefusalReason();
@@ -46,23 +35,9 @@ export function RedeemForm({ item, balance, redemption }: RedeemFormProps) {
 
   return (
     <>
-      <Row gap="md">
-        <ItemImage item={item} style={styles.image} />
-        <Column isFlexible gap="xxs">
-          <Text variant="bodyStrong">{item.partnerName}</Text>
-          <Text variant="caption">{`${catalog.kinds[item.kind]} · ${stockLabel}`}</Text>
-        </Column>
-      </Row>
+      <ItemHeader item={item} caption={`${catalog.kinds[item.kind]} · ${stockLabel}`} />
       <Text color="onSurfaceVariant">{item.description}</Text>
-      <Card style={styles.amounts}>
-        {renderAmount(rewards.balance, balance)}
-        {renderAmount(redeem.cost, item.costPoints)}
-        <Divider />
-        {renderAmount(
-          balanceAfter < 0 ? redeem.missingPoints : redeem.balanceAfter,
-          Math.abs(balanceAfter),
-        )}
-      </Card>
+      {balance !== undefined && <CostSummary balance={balance} costPoints={item.costPoints} />}
       {!isOnline && (
         <Notice icon="cloud-offline-outline" title={common.offline} message={redeem.offlineHint} />
       )}
@@ -79,8 +54,3 @@ export function RedeemForm({ item, balance, redemption }: RedeemFormProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  image: { width: IMAGE_WIDTH, aspectRatio: ITEM_IMAGE_ASPECT_RATIO, borderRadius: radius.md },
-  amounts: { gap: spacing.sm },
-});

@@ -7,11 +7,10 @@ import { RedeemForm } from './RedeemForm';
 
 interface RedeemSheetProps {
   redemption: Redemption;
-  balance: number;
 }
 
 /** The confirmation and the coupon share one sheet, because swapping two modals freezes iOS. */
-export function RedeemSheet({ redemption, balance }: RedeemSheetProps) {
+export function RedeemSheet({ redemption }: RedeemSheetProps) {
   const { common, rewards } = useLocale();
   const { formatPoints } = useFormatter();
   const { item, coupon, isVisible, close } = redemption;
@@ -29,7 +28,7 @@ export function RedeemSheet({ redemption, balance }: RedeemSheetProps) {
           <Button label={common.done} onPress={close} />
         </>
       ) : (
-        item && <RedeemForm item={item} balance={balance} redemption={redemption} />
+        item && <RedeemForm item={item} redemption={redemption} />
       )}
     </Sheet>
   );

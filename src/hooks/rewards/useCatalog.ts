@@ -11,14 +11,19 @@ export function useCatalog(): PagedQuery<Page<CatalogItem>> {
   return usePagedQuery(['catalog'], () => fetchCatalog(api));
 }
 
+/** Returns 0 while `balance` is not loaded, which leaves the check to the server. */
+export function getMissingPoints(item: CatalogItem, balance: number | undefined): number {
+  return balance === undefined ? 0 : Math.max(0, item.costPoints - balance);
+}
+
 export function filterCatalog(
   items: CatalogItem[],
   filter: CatalogFilter,
-  balance: number,
+  balance: number | undefined,
 ): CatalogItem[] {
   if (filter === 'all') return items;
   if (filter === 'affordable') {
-    return items.filter((item) => item.stock > 0 && item.costPoints <= balance);
+    return items.filter((item) => item.stock > 0 && getMissingPoints(item, balance) === 0);
   }
   return items.filter((item) => item.kind === filter);
 }

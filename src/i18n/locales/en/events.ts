@@ -10,7 +10,7 @@ export const events = {
     check_in: {
       goal: (_target: string) => 'Check in once',
       progress: (_done: string, _target: string) => 'Just check in',
-      hint: 'Tap the button below while the event runs. No trips needed.',
+      hint: 'Each member can check in once while the event runs.',
     },
     trip_count: {
       goal: (target: string) => `Make ${formatCount(target, 'trip')}`,

@@ -8,7 +8,7 @@ export const events: Locale['events'] = {
     check_in: {
       goal: () => '출석 체크하기',
       progress: () => '출석만 하면 끝',
-      hint: '이벤트 기간에 아래 버튼만 누르면 돼요. 이동하지 않아도 괜찮아요.',
+      hint: '이벤트 기간에 한 번만 참여할 수 있어요.',
     },
     trip_count: {
       goal: (target) => `${target}회 이동하기`,
