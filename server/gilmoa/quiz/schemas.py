@@ -62,6 +62,7 @@ class QuizSummaryResponse(ApiModel):
     id: UUID
     theme: str
     starts_at: dt.datetime
+    ends_at: dt.datetime
     prize_pool: int = Field(description="Includes `rollover`.")
     rollover: int
 

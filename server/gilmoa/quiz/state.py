@@ -104,6 +104,7 @@ def _build_summary(quiz: Quiz, *, rollover: int) -> QuizSummaryResponse:
         id=quiz.id,
         theme=quiz.theme,
         starts_at=get_start_time(quiz.date),
+        ends_at=get_open_time(quiz.date, QUESTION_COUNT),
         prize_pool=quiz.prize_pool + rollover,
         rollover=rollover,
     )
