@@ -11,6 +11,7 @@ import { createFakeNotificationCenter } from './notificationCenter';
 import { createFakePermissions } from './permissions';
 import { createScriptedPushChannel } from './pushChannel';
 import { createFakeShareSheet } from './shareSheet';
+import { createFakeReminders } from './reminders';
 import { createFakeTokenStore } from './tokenStore';
 import { createFakeTrackBuffer } from './trackBuffer';
 
@@ -28,6 +29,8 @@ export function createFakeServices(clock: Clock, transport: Transport) {
     notificationCenter: createFakeNotificationCenter(),
     permissions,
     pushChannel: createScriptedPushChannel(createSocketPushChannel(transport, permissions)),
+    permissions: createFakePermissions(),
+    reminders: createFakeReminders(),
     RouteMap: RouteSketch,
     shareSheet: createFakeShareSheet(),
     tokenStore: createFakeTokenStore(),

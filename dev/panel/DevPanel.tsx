@@ -10,12 +10,14 @@ import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
+import { QuizSection } from './QuizSection';
 import type { SectionProps } from './sectionProps';
 import { TripsSection } from './TripsSection';
 
 const SECTIONS: ComponentType<SectionProps>[] = [
   AccountSection,
   TripsSection,
+  QuizSection,
   DeviceSection,
   NotificationSection,
   ClockSection,

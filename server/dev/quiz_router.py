@@ -10,7 +10,8 @@ from dev.clock_control import move_clock
 from dev.fakes import AdjustableClock
 from dev.seed.quiz import ensure_sample_quiz, join_sample_players, localize_sample_quiz
 from gilmoa.clock import get_seoul_date
-from gilmoa.dependencies import Context, Now, RequestLanguage
+from gilmoa.dependencies import Context, Now
+from gilmoa.localization import Language
 from gilmoa.quiz.scheduling import has_started
 from gilmoa.quiz.timeline import get_start_time
 from gilmoa.schemas import ApiModel
@@ -19,6 +20,7 @@ from gilmoa.schemas import ApiModel
 class QuizStartRequest(ApiModel):
     lead_time_s: int = Field(default=10, ge=1, le=3600)
     has_sample_players: bool = True
+    language: Language = "en"
 
 
 class QuizStartResponse(ApiModel):
@@ -32,9 +34,7 @@ def create_quiz_router(*, clock: AdjustableClock) -> APIRouter:
     router = APIRouter(prefix="/quiz")
 
     @router.post("/start")
-    async def start_quiz(
-        body: QuizStartRequest, now: Now, language: RequestLanguage, context: Context
-    ) -> QuizStartResponse:
+    async def start_quiz(body: QuizStartRequest, now: Now, context: Context) -> QuizStartResponse:
         """Move the clock to `leadTimeS` before the next 12:30."""
         quiz_date = get_seoul_date(now)
         if has_started(quiz_date, now=now):
@@ -44,7 +44,7 @@ def create_quiz_router(*, clock: AdjustableClock) -> APIRouter:
 
         async with context.session_factory.begin() as session:
             quiz = await ensure_sample_quiz(session, quiz_date=quiz_date)
-            await localize_sample_quiz(session, quiz, language=language, now=lobby_time)
+            await localize_sample_quiz(session, quiz, language=body.language, now=lobby_time)
             if body.has_sample_players:
                 await join_sample_players(session, quiz_id=quiz.id, now=lobby_time)
         await move_clock(context, clock, instant=lobby_time)

@@ -44,6 +44,7 @@ export function createRuntime(services: Services): Runtime {
     if (session.getState().status !== 'signedOut') return;
     queryClient.clear();
     clearStoredAtoms(store, 'account');
+    services.reminders.cancelAll().catch(console.error);
   }
 
   async function restoreState(): Promise<void> {

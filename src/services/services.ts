@@ -5,6 +5,7 @@ import type { MotionSource } from './motionSource';
 import type { NotificationCenter } from './notificationCenter';
 import type { Permissions } from './permissions';
 import type { PushChannel } from './pushChannel';
+import type { Reminders } from './reminders';
 import type { RouteMapComponent } from './routeMap';
 import type { ShareSheet } from './shareSheet';
 import type { TokenStore } from './tokenStore';
@@ -20,6 +21,7 @@ export interface Services {
   notificationCenter: NotificationCenter;
   permissions: Permissions;
   pushChannel: PushChannel;
+  reminders: Reminders;
   RouteMap: RouteMapComponent;
   shareSheet: ShareSheet;
   tokenStore: TokenStore;

@@ -3,6 +3,7 @@ import { addAuthRoutes } from './routes/auth';
 import { addEventRoutes } from './routes/events';
 import { addInviteRoutes } from './routes/invites';
 import { addNotificationRoutes } from './routes/notifications';
+import { addQuizRoutes } from './routes/quiz';
 import { addRewardRoutes } from './routes/rewards';
 import { addSupportRoutes } from './routes/support';
 import { addTripRoutes } from './routes/trips';
@@ -14,6 +15,7 @@ export function createDefaultApiServer(): ApiServer {
   const server = createApiServer();
   addAuthRoutes(server);
   addEventRoutes(server);
+  addQuizRoutes(server);
   addRewardRoutes(server);
   addSupportRoutes(server);
   addInviteRoutes(server);

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { useNotificationTaps } from '../../hooks/notifications/useNotificationTaps';
 import { usePushRegistration } from '../../hooks/notifications/usePushRegistration';
+import { useQuizReminders } from '../../hooks/quiz/useQuizReminders';
 import { useTrackerLifecycle } from '../../hooks/tracking/useTrackerLifecycle';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
@@ -10,5 +11,6 @@ export function SignedInNavigator() {
   useTrackerLifecycle();
   usePushRegistration();
   useNotificationTaps();
+  useQuizReminders();
   return <Stack screenOptions={useStackOptions()} />;
 }

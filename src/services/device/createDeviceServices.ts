@@ -9,6 +9,7 @@ import { createDeviceNotificationCenter } from './notificationCenter';
 import { createDevicePermissions } from './permissions';
 import { createSocketPushChannel } from './pushChannel';
 import { createDeviceShareSheet } from './shareSheet';
+import { createDeviceReminders } from './reminders';
 import { createSqliteTrackBuffer } from './sqliteTrackBuffer';
 import { createDeviceTokenStore } from './tokenStore';
 import { createDeviceTransport } from './transport';
@@ -29,6 +30,9 @@ export function createDeviceServices() {
     notificationCenter: createDeviceNotificationCenter(),
     pushChannel: createSocketPushChannel(transport, permissions),
     shareSheet: createDeviceShareSheet(),
+    transport: createDeviceTransport(),
+    permissions: createDevicePermissions(),
+    reminders: createDeviceReminders(),
     locationSource: createDeviceLocationSource(),
     motionSource: createDeviceMotionSource(clock),
   };

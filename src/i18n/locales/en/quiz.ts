@@ -1,1 +1,91 @@
-export const quiz = {};
+export const quiz = {
+  title: 'Daily quiz',
+  prize: 'Prize',
+  players: 'Players',
+  offlineHint: 'The quiz needs a connection.',
+  card: {
+    startsIn: '12:30 quiz starts in',
+    live: 'Live now',
+    next: 'Next quiz',
+    noneScheduled: 'Coming soon',
+    schedule: 'Live at 12:30',
+    prize: (points: string) => `Prize ${points}`,
+  },
+  lobby: {
+    theme: "Today's theme",
+    startsIn: 'Live at 12:30 · starts in',
+    rollover: (points: string) => `Includes ${points} that nobody won last time`,
+    join: 'Join the quiz',
+    joined: "You're in",
+    joinedHint: 'Be on this screen at 12:30.',
+    rulesTitle: 'How it works',
+    rules: {
+      timer: { title: '10 questions, 10 seconds each', subtitle: 'Your first tap is final.' },
+      elimination: {
+        title: "A wrong or late answer and you're out",
+        subtitle: 'You can keep watching.',
+      },
+      prize: {
+        title: 'Survivors share the prize equally',
+        subtitle: 'If nobody survives, it rolls over to the next quiz.',
+      },
+    },
+  },
+  live: {
+    stillIn: (count: string) => `${count} still in`,
+    questionNumber: (number: number, total: number) => `Question ${number} of ${total}`,
+    secondsLeft: (count: number) => (count === 1 ? '1 second left' : `${count} seconds left`),
+    sending: 'Sending…',
+    lockedIn: 'Locked in',
+    playerCount: (count: number, formattedCount: string) =>
+      count === 1 ? '1 player' : `${formattedCount} players`,
+    optionVerdicts: { right: 'right answer', wrong: 'your answer' },
+    verdicts: {
+      right: 'Correct!',
+      wrong: 'Wrong answer',
+      timedOut: "Time's up",
+      watched: "Here's the answer",
+      unconfirmed: 'Checking your answer…',
+    },
+    survivorsShare: (points: string) => `Survivors share ${points}`,
+    answerToJoin: 'Answer this question to join',
+    watching: {
+      eliminated: { title: "You're out", message: 'Keep watching to see who wins.' },
+      late: { title: 'You joined too late', message: 'You can watch the rest of the quiz.' },
+    },
+  },
+  leave: {
+    title: 'Leave the quiz?',
+    message: "The quiz keeps running. If you miss a question, you're out.",
+    confirm: 'Leave',
+  },
+  settling: {
+    title: 'Counting the winners',
+    message: 'Prizes are paid even if you leave this screen.',
+  },
+  result: {
+    won: 'You won!',
+    outAt: (number: number) => `You went out at question ${number}`,
+    rightCount: (count: number, total: number) => `${count} of ${total} right`,
+    finished: "Today's quiz has ended",
+    shared: (points: string, count: number, formattedCount: string) =>
+      count === 1 ? `One winner took all ${points}` : `${formattedCount} winners shared ${points}`,
+    rollsOver: (points: string) => `Nobody survived, so ${points} rolls over to the next quiz`,
+    winners: 'Winners',
+    prizeShare: 'Prize share',
+    reviewTitle: "Today's answers",
+    rightAnswer: (option: string) => `Answer: ${option}`,
+  },
+  noQuiz: {
+    title: 'No quiz today',
+    nextScheduled: 'The next one is already on the calendar.',
+    noneScheduled: 'Check back soon. The quiz goes live at 12:30.',
+  },
+  reminder: {
+    title: 'Remind me at 12:25',
+    blockedHint: "Allow notifications in your phone's Settings first.",
+    channelName: 'Quiz reminder',
+    notificationTitle: 'The quiz starts at 12:30',
+    notificationBody: (theme: string) => `Today's theme is “${theme}”. Tap to join.`,
+  },
+};

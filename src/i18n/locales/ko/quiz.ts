@@ -1,3 +1,86 @@
 import type { Locale } from '../en';
 
-export const quiz: Locale['quiz'] = {};
+export const quiz: Locale['quiz'] = {
+  title: '오늘의 퀴즈',
+  prize: '상금',
+  players: '참가자',
+  offlineHint: '퀴즈는 인터넷 연결이 필요해요.',
+  card: {
+    startsIn: '12:30 퀴즈까지',
+    live: '지금 진행 중',
+    next: '다음 퀴즈',
+    noneScheduled: '준비 중',
+    schedule: '낮 12:30 라이브',
+    prize: (points) => `상금 ${points}`,
+  },
+  lobby: {
+    theme: '오늘의 주제',
+    startsIn: '12:30 시작까지',
+    rollover: (points) => `지난 퀴즈에서 이월된 ${points} 포함`,
+    join: '퀴즈 참가하기',
+    joined: '참가 완료',
+    joinedHint: '12:30에 이 화면을 열어 두세요.',
+    rulesTitle: '이렇게 진행돼요',
+    rules: {
+      timer: { title: '10문제, 문제당 10초', subtitle: '한 번 고른 답은 바꿀 수 없어요.' },
+      elimination: { title: '틀리거나 늦으면 탈락', subtitle: '탈락해도 끝까지 볼 수 있어요.' },
+      prize: {
+        title: '생존자가 상금을 똑같이 나눠요',
+        subtitle: '생존자가 없으면 다음 퀴즈로 이월돼요.',
+      },
+    },
+  },
+  live: {
+    stillIn: (count) => `${count}명 생존`,
+    questionNumber: (number, total) => `${total}문제 중 ${number}번`,
+    secondsLeft: (count) => `${count}초 남음`,
+    sending: '전송 중…',
+    lockedIn: '제출 완료',
+    playerCount: (_count, formattedCount) => `${formattedCount}명`,
+    optionVerdicts: { right: '정답', wrong: '내 답' },
+    verdicts: {
+      right: '정답이에요!',
+      wrong: '아쉽지만 오답이에요',
+      timedOut: '시간이 끝났어요',
+      watched: '정답 공개',
+      unconfirmed: '답을 확인하고 있어요…',
+    },
+    survivorsShare: (points) => `생존자가 ${points}를 나눠 가져요`,
+    answerToJoin: '이 문제에 답하면 바로 참가돼요',
+    watching: {
+      eliminated: { title: '탈락했어요', message: '누가 우승하는지 지켜보세요.' },
+      late: { title: '참가가 마감됐어요', message: '남은 문제는 관전할 수 있어요.' },
+    },
+  },
+  leave: {
+    title: '퀴즈에서 나갈까요?',
+    message: '나가도 퀴즈는 계속 진행돼요. 한 문제라도 놓치면 탈락해요.',
+    confirm: '나가기',
+  },
+  settling: { title: '우승자를 집계하고 있어요', message: '화면을 나가도 상금은 지급돼요.' },
+  result: {
+    won: '우승했어요!',
+    outAt: (number) => `${number}번 문제에서 탈락했어요`,
+    rightCount: (count, total) => `${total}문제 중 ${count}개 정답`,
+    finished: '오늘 퀴즈가 끝났어요',
+    shared: (points, count, formattedCount) =>
+      count === 1 ? `단독 우승 상금 ${points}` : `${formattedCount}명이 ${points}를 나눠 가졌어요`,
+    rollsOver: (points) => `생존자가 없어 ${points}가 다음 퀴즈로 이월돼요`,
+    winners: '우승자',
+    prizeShare: '1인당 상금',
+    reviewTitle: '오늘의 정답',
+    rightAnswer: (option) => `정답: ${option}`,
+  },
+  noQuiz: {
+    title: '오늘은 퀴즈가 없어요',
+    nextScheduled: '다음 퀴즈에서 만나요.',
+    noneScheduled: '곧 새 퀴즈로 찾아올게요.',
+  },
+  reminder: {
+    title: '12:25에 알림 받기',
+    blockedHint: '먼저 휴대폰 설정에서 알림을 허용해 주세요.',
+    channelName: '퀴즈 알림',
+    notificationTitle: '12:30에 퀴즈가 시작돼요',
+    notificationBody: (theme) => `오늘의 주제는 ‘${theme}’. 지금 참가해 보세요.`,
+  },
+};

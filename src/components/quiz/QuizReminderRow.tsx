@@ -1,0 +1,34 @@
+import { useAtom } from 'jotai';
+
+import { usePermissionFlow } from '../../hooks/permissions/usePermissionFlow';
+import { useTrackerSnapshot } from '../../hooks/tracking/useTrackerSnapshot';
+import { useLocale } from '../../hooks/useLocale';
+import { quizReminderEnabledAtom } from '../../state/quiz';
+import { ListGroup, SwitchRow } from '../ui';
+
+export function QuizReminderRow() {
+  const { reminder: strings } = useLocale().quiz;
+  const [isSwitchedOn, setIsSwitchedOn] = useAtom(quizReminderEnabledAtom);
+  const permission = useTrackerSnapshot((snapshot) => snapshot.permissions?.notifications);
+  const { requestNotifications } = usePermissionFlow();
+  const isAllowed = permission?.status === 'granted';
+  const isBlocked = !isAllowed && permission?.canAskAgain === false;
+
+  function changeReminder(isOn: boolean): void {
+    setIsSwitchedOn(isOn);
+    if (isOn && !isAllowed) requestNotifications();
+  }
+
+  return (
+    <ListGroup>
+      <SwitchRow
+        icon="notifications-outline"
+        title={strings.title}
+        subtitle={isBlocked ? strings.blockedHint : undefined}
+        value={isSwitchedOn && isAllowed}
+        isDisabled={isBlocked}
+        onChange={changeReminder}
+      />
+    </ListGroup>
+  );
+}

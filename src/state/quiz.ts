@@ -1,0 +1,3 @@
+import { createStoredAtom } from './storedAtoms';
+
+export const quizReminderEnabledAtom = createStoredAtom('device', 'quizReminderEnabled', true);
