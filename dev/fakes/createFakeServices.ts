@@ -29,7 +29,6 @@ export function createFakeServices(clock: Clock, transport: Transport) {
     notificationCenter: createFakeNotificationCenter(),
     permissions,
     pushChannel: createScriptedPushChannel(createSocketPushChannel(transport, permissions)),
-    permissions: createFakePermissions(),
     reminders: createFakeReminders(),
     RouteMap: RouteSketch,
     shareSheet: createFakeShareSheet(),

@@ -30,8 +30,6 @@ export function createDeviceServices() {
     notificationCenter: createDeviceNotificationCenter(),
     pushChannel: createSocketPushChannel(transport, permissions),
     shareSheet: createDeviceShareSheet(),
-    transport: createDeviceTransport(),
-    permissions: createDevicePermissions(),
     reminders: createDeviceReminders(),
     locationSource: createDeviceLocationSource(),
     motionSource: createDeviceMotionSource(clock),
