@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -16,6 +16,7 @@ import { StaleDataNotice } from './StaleDataNotice';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
   query: UseInfiniteQueryResult;
+  listRef?: RefObject<FlatList<Item> | null>;
   header?: ReactNode;
   emptyState: ReactElement;
   skeletonHeights: number[];
@@ -26,6 +27,7 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
 /** A virtualized list with the loading, empty, error, offline and loading-more states. */
 export function PagedList<Item>({
   query,
+  listRef: callerListRef,
   header,
   emptyState,
   skeletonHeights,
@@ -36,7 +38,8 @@ export function PagedList<Item>({
   const { colors } = useTheme();
   const { common } = useLocale();
   const isOnline = useIsOnline();
-  const listRef = useRef<FlatList<Item>>(null);
+  const ownListRef = useRef<FlatList<Item>>(null);
+  const listRef = callerListRef ?? ownListRef;
   const contentStyle = useScreenContentStyle();
   const refreshControl = usePullToRefresh(onRefresh);
   useScrollToTop(listRef);
