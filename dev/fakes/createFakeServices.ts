@@ -12,6 +12,7 @@ import { createFakePermissions } from './permissions';
 import { createScriptedPushChannel } from './pushChannel';
 import { createFakeShareSheet } from './shareSheet';
 import { createFakeReminders } from './reminders';
+import { createFakePhotoPicker } from './photoPicker';
 import { createFakeTokenStore } from './tokenStore';
 import { createFakeTrackBuffer } from './trackBuffer';
 
@@ -30,6 +31,7 @@ export function createFakeServices(clock: Clock, transport: Transport) {
     permissions,
     pushChannel: createScriptedPushChannel(createSocketPushChannel(transport, permissions)),
     reminders: createFakeReminders(),
+    photoPicker: createFakePhotoPicker(),
     RouteMap: RouteSketch,
     shareSheet: createFakeShareSheet(),
     tokenStore: createFakeTokenStore(),

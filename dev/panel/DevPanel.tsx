@@ -11,6 +11,7 @@ import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
 import { QuizSection } from './QuizSection';
+import { PhotoSection } from './PhotoSection';
 import type { SectionProps } from './sectionProps';
 import { TripsSection } from './TripsSection';
 
@@ -20,6 +21,7 @@ const SECTIONS: ComponentType<SectionProps>[] = [
   QuizSection,
   DeviceSection,
   NotificationSection,
+  PhotoSection,
   ClockSection,
 ];
 

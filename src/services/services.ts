@@ -6,6 +6,7 @@ import type { NotificationCenter } from './notificationCenter';
 import type { Permissions } from './permissions';
 import type { PushChannel } from './pushChannel';
 import type { Reminders } from './reminders';
+import type { PhotoPicker } from './photoPicker';
 import type { RouteMapComponent } from './routeMap';
 import type { ShareSheet } from './shareSheet';
 import type { TokenStore } from './tokenStore';
@@ -22,6 +23,7 @@ export interface Services {
   permissions: Permissions;
   pushChannel: PushChannel;
   reminders: Reminders;
+  photoPicker: PhotoPicker;
   RouteMap: RouteMapComponent;
   shareSheet: ShareSheet;
   tokenStore: TokenStore;

@@ -7,6 +7,7 @@ import { addQuizRoutes } from './routes/quiz';
 import { addRewardRoutes } from './routes/rewards';
 import { addSupportRoutes } from './routes/support';
 import { addTripRoutes } from './routes/trips';
+import { addCommunityRoutes } from './routes/community';
 
 export { Refusal, type ApiServer } from './createApiServer';
 
@@ -21,5 +22,6 @@ export function createDefaultApiServer(): ApiServer {
   addInviteRoutes(server);
   addNotificationRoutes(server);
   addTripRoutes(server);
+  addCommunityRoutes(server);
   return server;
 }

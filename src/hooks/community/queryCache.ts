@@ -46,7 +46,10 @@ export function updateFeedPost(
   );
 }
 
-export function removeFeedPosts(queryClient: QueryClient, isRemoved: (post: Post) => boolean): void {
+export function removeFeedPosts(
+  queryClient: QueryClient,
+  isRemoved: (post: Post) => boolean,
+): void {
   updatePagedItems<Post>(queryClient, FEEDS_KEY, (posts) =>
     posts.filter((post) => !isRemoved(post)),
   );

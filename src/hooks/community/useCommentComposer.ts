@@ -49,7 +49,7 @@ export function useCommentComposer(postId: string, onSent: () => void): CommentC
     mutation.mutate(sentDraft);
   }
 
-  const characterCount = countCharacters(draft.body.trim());
+  const characterCount = countCharacters(draft.body);
   return {
     body: draft.body,
     setBody: (body) => saveDraft({ body }),

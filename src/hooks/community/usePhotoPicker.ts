@@ -3,6 +3,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { PhotoSource } from '../../services/photoPicker';
 import { useRuntime } from '../useRuntime';
 
+export const PHOTO_SOURCES_KEY = ['photoSources'];
+
 interface PhotoPickerState {
   /** Undefined until the permissions are read. */
   sources: PhotoSource[] | undefined;
@@ -16,7 +18,7 @@ export function usePhotoPicker(onPicked: (uris: string[]) => void): PhotoPickerS
   const { photoPicker } = useRuntime().services;
   // Always stale, so that a permission changed in Settings is read again on the next foreground.
   const sourcesQuery = useQuery({
-    queryKey: ['photoSources'],
+    queryKey: PHOTO_SOURCES_KEY,
     queryFn: () => photoPicker.listAvailableSources(),
     staleTime: 0,
   });

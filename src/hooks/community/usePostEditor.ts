@@ -65,7 +65,7 @@ export function usePostEditor(): PostEditor {
     mutation.mutate(sentDraft, { onSuccess: () => router.dismissTo('/community') });
   }
 
-  const characterCount = countCharacters(draft.body.trim());
+  const characterCount = countCharacters(draft.body);
   return {
     draft,
     topic,

@@ -16,6 +16,6 @@ export function useUnblockUser(member: Member): UseMutationResult<void, Error, v
       showSuccess(community.blocks.unblocked(member.nickname));
       return queryClient.invalidateQueries({ queryKey: COMMUNITY_KEY });
     },
-    onError: showError,
+    onError: (error) => showError(error),
   });
 }

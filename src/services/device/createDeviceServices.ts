@@ -10,6 +10,7 @@ import { createDevicePermissions } from './permissions';
 import { createSocketPushChannel } from './pushChannel';
 import { createDeviceShareSheet } from './shareSheet';
 import { createDeviceReminders } from './reminders';
+import { createDevicePhotoPicker } from './photoPicker';
 import { createSqliteTrackBuffer } from './sqliteTrackBuffer';
 import { createDeviceTokenStore } from './tokenStore';
 import { createDeviceTransport } from './transport';
@@ -31,6 +32,7 @@ export function createDeviceServices() {
     pushChannel: createSocketPushChannel(transport, permissions),
     shareSheet: createDeviceShareSheet(),
     reminders: createDeviceReminders(),
+    photoPicker: createDevicePhotoPicker(),
     locationSource: createDeviceLocationSource(),
     motionSource: createDeviceMotionSource(clock),
   };

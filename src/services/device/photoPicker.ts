@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { PHOTO_SOURCES, type PhotoPicker } from '../photoPicker';
@@ -27,7 +27,7 @@ const SOURCE_APIS = {
 };
 
 /** Always re-encodes, because the picker can return HEIC data labelled as JPEG. */
-export async function convertToJpeg(uri: string, { base64 = false } = {}): Promise<ImageResult> {
+async function convertToJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The picker can report a size of 0, so the size is read from the decoded image.
   let image = await context.renderAsync();
@@ -37,10 +37,10 @@ export async function convertToJpeg(uri: string, { base64 = false } = {}): Promi
     const size = width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX };
     image = await context.resize(size).renderAsync();
   }
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64 });
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
   context.release();
-  return result;
+  return result.uri;
 }
 
 export function createDevicePhotoPicker(): PhotoPicker {
@@ -59,7 +59,7 @@ export function createDevicePhotoPicker(): PhotoPicker {
       const uris: string[] = [];
       // Older Android pickers ignore `selectionLimit`. One photo is decoded at a time to save memory.
       for (const asset of assets?.slice(0, maxCount) ?? []) {
-        uris.push((await convertToJpeg(asset.uri)).uri);
+        uris.push(await convertToJpeg(asset.uri));
       }
       return uris;
     },
