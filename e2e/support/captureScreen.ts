@@ -23,7 +23,11 @@ export async function captureScreen(page: Page, name: string, { isFullHeight = f
 
 /** Waits until images have loaded and layout callbacks have had some frames to run. */
 async function waitForStableFrame(page: Page) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // A lazy image far outside the viewport would never complete.
+  await page.waitForFunction(() => {
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   await page.evaluate(async () => {
     for (let frameCount = 0; frameCount < 8; frameCount++) await new Promise(requestAnimationFrame);
   });
