@@ -42,7 +42,8 @@ export function PermissionsScreen() {
         </>
       }
     >
-      <ScrollContent style={styles.content}>
+      {/* The key resets the scroll position, so each step starts at its disclosure. */}
+      <ScrollContent key={step} style={styles.content}>
         <PermissionDisclosure step={step} />
         {isComplete && canRequestNotifications && (
           <Notice

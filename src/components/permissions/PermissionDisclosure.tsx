@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { PermissionStep } from '../../hooks/permissions/permissionStep';
 import { useLocale } from '../../hooks/useLocale';
@@ -25,8 +26,14 @@ interface PermissionDisclosureProps {
 export function PermissionDisclosure({ step }: PermissionDisclosureProps) {
   const { steps } = useLocale().permissions;
   const { headline, accent, disclosure, instruction } = steps[step];
+
+  // A screen reader's focus stays on the button, whose label is the same for several steps.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(disclosure);
+  }, [disclosure]);
+
   return (
-    <Column gap="md" aria-live="polite">
+    <Column gap="md">
       <IconTile name={STEP_ICONS[step]} size={sizes.illustration * 0.75} isRound />
       <Text variant="title" role="heading">
         {`${headline}\n`}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { iconSize } from '../../theme';
-import { Icon, type IconName, ListRow } from '../ui';
+import { Icon, type IconName, ListRow, Text } from '../ui';
 
 interface PermissionRowProps {
   title: string;
@@ -21,11 +21,13 @@ export function PermissionRow({ title, purpose, icon, isGranted }: PermissionRow
       icon={icon}
       trailing={
         <View accessible role="img" aria-label={statusLabel}>
-          <Icon
-            name={isGranted ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isGranted ? 'positive' : 'onSurfaceVariant'}
-            size={iconSize.lg}
-          />
+          {isGranted ? (
+            <Icon name="checkmark-circle" color="positive" size={iconSize.lg} />
+          ) : (
+            <Text variant="captionStrong" color="caution">
+              {permissions.needed}
+            </Text>
+          )}
         </View>
       }
     />

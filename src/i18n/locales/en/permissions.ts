@@ -102,6 +102,7 @@ export const permissions = {
     always: { title: 'Background location', purpose: 'Trips log without tapping' },
     motion: { title: 'Physical activity', purpose: 'Knows when a trip ends' },
   },
+  needed: 'Needed',
   allowed: (title: string) => `${title}: allowed`,
   notAllowed: (title: string) => `${title}: not allowed`,
   notifications: {

@@ -103,6 +103,7 @@ export const permissions: Locale['permissions'] = {
     always: { title: '백그라운드 위치', purpose: '누르지 않아도 자동 기록' },
     motion: { title: '신체 활동', purpose: '이동이 끝난 때 감지' },
   },
+  needed: '필요',
   allowed: (title) => `${title}: 허용됨`,
   notAllowed: (title) => `${title}: 허용 안 됨`,
   notifications: {
