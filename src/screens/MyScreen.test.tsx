@@ -1,0 +1,91 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createDefaultApiServer } from '../../test/apiServer';
+import { buildUser } from '../../test/apiServer/routes/auth';
+import { buildCoupon } from '../../test/apiServer/routes/rewards';
+import { advanceTime, renderApp } from '../../test/renderApp';
+
+async function pressButton(name) {
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await advanceTime(1_000);
+}
+
+it('masks the middle of the phone number', async () => {
+  await renderApp('/my');
+
+  expect(await screen.findByText('010-••••-5678')).toBeVisible();
+});
+
+it('saves a new nickname', async () => {
+  const server = createDefaultApiServer();
+  server.handle('patch', '/me', ({ body }) => buildUser(body));
+  await renderApp('/my', { server });
+  await pressButton(/Edit nickname/);
+
+  await userEvent.paste(screen.getByLabelText('Nickname'), 'Haneul');
+  await pressButton('Save');
+
+  expect(server.listRequests('patch', '/me')[0].body).toEqual({ nickname: 'Haneul' });
+});
+
+it('does not save a nickname of 21 characters', async () => {
+  await renderApp('/my');
+  await pressButton(/Edit nickname/);
+
+  await userEvent.paste(screen.getByLabelText('Nickname'), 'a'.repeat(21));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('switches the language at once', async () => {
+  await renderApp('/my');
+  await pressButton(/Language/);
+
+  await userEvent.press(screen.getByRole('radio', { name: '한국어' }));
+
+  expect(screen.getByText('친구 초대')).toBeOnTheScreen();
+});
+
+it('revokes the session at sign-out', async () => {
+  const { server } = await renderApp('/my');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(server.listRequests('delete', '/auth/session')).toHaveLength(1);
+});
+
+it('signs out while offline', async () => {
+  const { getPathname } = await renderApp('/my', {
+    prepare: ({ services }) => services.connectivity.setOnline(false),
+  });
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(getPathname()).toBe('/welcome');
+});
+
+it('names the points and coupons that deleting the account loses', async () => {
+  const server = createDefaultApiServer();
+  server.handle('get', '/me', () => buildUser({ pointsBalance: 5240 }));
+  server.handle('get', '/redemptions', () => ({ items: [buildCoupon()], nextCursor: null }));
+  await renderApp('/my', { server });
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('5,240 P')).toBeOnTheScreen();
+  expect(screen.getByText('Iced americano')).toBeOnTheScreen();
+});
+
+it('stays signed in when the deletion fails', async () => {
+  const server = createDefaultApiServer();
+  server.refuse('delete', '/me');
+  const { runtime } = await renderApp('/my', { server });
+
+  await pressButton('Delete account');
+  await pressButton('Delete account');
+
+  expect(screen.getByText('The server failed.')).toBeOnTheScreen();
+  expect(runtime.session.getState().status).toBe('signedIn');
+});
