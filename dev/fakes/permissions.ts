@@ -41,6 +41,7 @@ export function createFakePermissions(): FakePermissions {
     requestBackgroundLocation: () => acceptPrompt('location', 'always'),
     requestMotion: () => acceptPrompt('motion', 'granted'),
     requestNotifications: () => acceptPrompt('notifications', 'granted'),
+    openLocationServiceSettings: () => update({ isLocationServiceEnabled: true }),
     openSettings: () => snapshot.set(GRANTED_PERMISSIONS),
   };
 }

@@ -26,4 +26,6 @@ export interface Permissions {
   requestMotion(): Promise<void>;
   requestNotifications(): Promise<void>;
   openSettings(): Promise<void>;
+  /** Opens the page with the device-wide location switch, or the nearest one that iOS allows. */
+  openLocationServiceSettings(): Promise<void>;
 }

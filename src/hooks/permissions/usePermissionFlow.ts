@@ -44,6 +44,8 @@ export function usePermissionFlow(): PermissionFlow {
         return runRequest(permissions.requestBackgroundLocation);
       case 'motionPrompt':
         return runRequest(permissions.requestMotion);
+      case 'locationServiceSettings':
+        return runRequest(permissions.openLocationServiceSettings);
       case 'complete':
         return leaveFlow();
       default:

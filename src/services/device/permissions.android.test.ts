@@ -35,16 +35,14 @@ it('can ask for background location again after one refusal', async () => {
   expect(location).toEqual({ status: 'whenInUse', canAskAgain: true });
 });
 
-it('opens the location settings while the device-wide switch is off', async () => {
-  mockNativePermissions({ isLocationServiceEnabled: false });
-
-  await createDevicePermissions().openSettings();
+it('opens the system page with the device-wide location switch', async () => {
+  await createDevicePermissions().openLocationServiceSettings();
 
   expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
 });
 
-it("opens the app's settings while the device-wide switch is on", async () => {
-  mockNativePermissions();
+it("opens the app's settings also while the device-wide switch is off", async () => {
+  mockNativePermissions({ isLocationServiceEnabled: false });
 
   await createDevicePermissions().openSettings();
 

@@ -71,10 +71,8 @@ it.each([
   expect(nativeRequest).toHaveBeenCalledTimes(1);
 });
 
-it("opens the app's settings, the only page that iOS links to", async () => {
-  mockNativePermissions({ isLocationServiceEnabled: false });
-
-  await createDevicePermissions().openSettings();
+it("opens the app's settings for the location switch, the only page that iOS links to", async () => {
+  await createDevicePermissions().openLocationServiceSettings();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -65,13 +65,11 @@ export function createDevicePermissions(): Permissions {
       await Notifications.requestPermissionsAsync();
     },
 
-    async openSettings() {
-      // Android keeps the device-wide location switch outside the app's settings page.
-      if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
-        await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
-      } else {
-        await Linking.openSettings();
-      }
-    },
+    openSettings: () => Linking.openSettings(),
+
+    openLocationServiceSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
   };
 }

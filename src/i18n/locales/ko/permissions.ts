@@ -108,7 +108,7 @@ export const permissions: Locale['permissions'] = {
   notAllowed: (title) => `${title}: 허용 안 됨`,
   notifications: {
     title: '알림 (선택)',
-    purpose: '퀴즈 시작과 기록 중단을 알려드려요.',
+    purpose: '퀴즈 알림과 기록 중단 안내에 필요해요.',
     action: '켜기',
   },
   notNow: '나중에',
