@@ -125,6 +125,9 @@ export function createFormatter({ common }: Locale) {
     formatPoints: (points: number) => `${formatNumber(points)} P`,
     formatSignedPoints: (points: number) => `${formatSignedNumber(points)} P`,
     formatDistance: (km: number) => `${formatNumber(km, km > 0 && km < 100 ? 1 : 0)} km`,
+    /** Rounds up, so that a goal that is not reached never reads as 0 km away. */
+    formatRemainingDistance: (km: number) => `${formatNumber(Math.ceil(km))} km`,
+    formatScore: (score: number | null) => (score === null ? '–' : formatNumber(score)),
     formatSpeed: (kmh: number) => `${formatNumber(kmh)} km/h`,
     formatMass: (grams: number) =>
       Math.abs(grams) < 1000 ? `${formatNumber(grams)} g` : `${formatNumber(grams / 1000, 1)} kg`,

@@ -20,3 +20,17 @@ export const sizes = {
 export const opacity = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const durationMs = { short: 200, long: 800 } as const;
+
+export const chartSizes = {
+  largeHeight: 132,
+  smallHeight: 44,
+  ring: 96,
+  maxBarWidth: 26,
+  minBarHeight: 3,
+  barGap: 1.5,
+  barRadius: 5,
+  lineWidth: 2.5,
+  dotRadius: 2.5,
+  selectedDotRadius: 5,
+  guideDash: '3 4',
+} as const;

@@ -4,6 +4,7 @@ import { addEventRoutes } from './routes/events';
 import { addInviteRoutes } from './routes/invites';
 import { addNotificationRoutes } from './routes/notifications';
 import { addQuizRoutes } from './routes/quiz';
+import { addReportRoutes } from './routes/reports';
 import { addRewardRoutes } from './routes/rewards';
 import { addSupportRoutes } from './routes/support';
 import { addTripRoutes } from './routes/trips';
@@ -17,6 +18,7 @@ export function createDefaultApiServer(): ApiServer {
   addAuthRoutes(server);
   addEventRoutes(server);
   addQuizRoutes(server);
+  addReportRoutes(server);
   addRewardRoutes(server);
   addSupportRoutes(server);
   addInviteRoutes(server);

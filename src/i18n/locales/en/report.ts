@@ -1,1 +1,116 @@
-export const report = {};
+export const report = {
+  title: 'Report',
+  rangeLabel: 'Period',
+  ranges: { week: 'Week', month: 'Month', custom: 'Custom' },
+  periodSteps: { previous: 'Previous period', next: 'Next period' },
+  daySteps: { previous: 'Previous day', next: 'Next day' },
+  thisWeek: 'This week',
+  distance: 'Distance',
+  safetyScore: 'Safety',
+  ecoScore: 'Eco',
+  currentScore: 'Your score',
+  tripCount: (count: number): string => (count === 1 ? '1 trip' : `${count} trips`),
+  change: {
+    week: (change: string) => `${change} from the week before`,
+    month: (change: string) => `${change} from the month before`,
+    custom: (change: string) => `${change} from the period before`,
+  },
+  previousValue: {
+    week: (value: string) => `${value} the week before`,
+    month: (value: string) => `${value} the month before`,
+    custom: (value: string) => `${value} the period before`,
+  },
+  chartSummary: (title: string, values: string[]) => `${title} by day. ${values.join(', ')}`,
+  noTripsOnDay: 'No trips on this day',
+  noCarTrips: 'Only car trips get a safety score.',
+  eventRates: 'Events per 100 km',
+  eventRatesSource: (distance: string) => `From ${distance} of driving. Lower is better.`,
+  eventShortNames: {
+    suddenStart: 'Starts',
+    hardAccel: 'Accels',
+    hardBrake: 'Brakes',
+    speeding: 'Speeding',
+  },
+  empty: {
+    title: 'No trips in this period',
+    message: 'Drive or ride transit, and your distance, scores and CO₂ appear here.',
+    showPrevious: {
+      week: 'See the week before',
+      month: 'See the month before',
+      custom: 'See the period before',
+    },
+  },
+  picker: {
+    title: 'Choose dates',
+    chooseStart: 'Tap the first day, then the last.',
+    chooseEnd: (maxDayCount: number) => `Now tap the last day, within ${maxDayCount} days.`,
+    monthSteps: { previous: 'Previous month', next: 'Next month' },
+    submit: (period: string) => `Show ${period}`,
+    submitDisabled: 'Choose a day first',
+  },
+  carbon: {
+    title: 'Carbon report',
+    saved: 'CO₂ saved',
+    savedPrefix: 'You saved ',
+    savedSuffix: ' of CO₂',
+    nothingSaved: 'See how to save CO₂',
+    yourTrips: 'Your trips',
+    allByCar: 'All by car',
+    byMode: 'CO₂ by mode',
+    scoreTitle: 'How the eco score works',
+    scoreMessage:
+      'It is the share of CO₂ you saved against driving the same distance. Longer trips count more.',
+    zeroScoreTitle: 'Why your eco score is 0',
+    zeroScoreMessage:
+      'The score is the CO₂ you save against driving, so even a perfect drive scores 0. Any bus, subway or bike trip raises it. It has no effect on your grade or points.',
+    tripOfMode: { car: 'A car trip', transit: 'A transit trip', other: 'A bike or other trip' },
+    harshTitle: (mass: string) => `Harsh driving added ${mass}`,
+    harshMessage: (count: number) =>
+      `That is the extra fuel of ${count} driving ${count === 1 ? 'event' : 'events'}. Gentle starts and early braking avoid it.`,
+    smoothTitle: 'Smooth driving, no extra CO₂',
+    smoothMessage: 'You had no sudden starts, hard acceleration, hard braking or speeding.',
+    suggestionTitle: 'Swap one drive in five for transit',
+    suggestionMessage: (distance: string, mass: string) =>
+      `Riding ${distance} instead of driving it would have saved ${mass} of CO₂, for the same points.`,
+    withTransit: 'With the swap',
+  },
+  grade: {
+    title: 'Your grade',
+    name: (grade: string) => `Grade ${grade}`,
+    bonus: (grade: string, percent: number): string =>
+      percent === 100
+        ? `Grade ${grade} doubles your trip points`
+        : `Grade ${grade} adds ${percent}% to your trip points`,
+    noBonus: 'Drive more gently to earn a bonus',
+    noRecentDrive: 'No car trip in 30 days. Your next drive sets your grade.',
+    qualifying: (distance: string) => `Drive ${distance} more to be graded`,
+    qualifyingTitle: (distanceKm: number) => `Your first ${distanceKm} km`,
+    qualifyingMessage: (distanceKm: number) =>
+      `Everyone starts at grade D. After ${distanceKm} km by car, your safety score sets your grade and bonus.`,
+    drivenSoFar: 'Driven so far',
+    habitCaption: 'Cost you most in 30 days',
+    habitTitle: (habit: string, count: number) =>
+      `${habit} · ${count === 1 ? 'once' : `${count} times`}`,
+    withoutHabit: 'Without it',
+    promotion: (grade: string) => `Without it you would be grade ${grade}.`,
+    tips: {
+      suddenStart: 'When the light turns green, count to three as you press the pedal.',
+      hardAccel: 'Build speed gradually when you merge or overtake.',
+      hardBrake: 'Stay three seconds behind the car ahead, and ease off early for red lights.',
+      speeding: 'Stay under 110 km/h. Cruise control makes it easier.',
+    },
+    noHabitTitle: 'Nothing to fix',
+    noHabitMessage: 'You had no harsh driving in the last 30 days. Keep it up.',
+    trend: '30-day trend',
+    noTrend: {
+      safetyScore: 'Your trend starts with your next car trip.',
+      ecoScore: 'Your trend starts with your next trip.',
+    },
+    levels: 'Grades and bonuses',
+    rule: 'Your grade is your average safety score over the last 30 days. Longer drives count more.',
+    levelBonus: (percent: number): string => (percent > 0 ? `+${percent}% trip points` : 'No bonus'),
+    threshold: (score: number) => `Safety ${score} or more`,
+    lowestLevel: 'Lower, or not graded',
+    currentLevel: 'You',
+  },
+};

@@ -1,3 +1,15 @@
 import type { Locale } from '../en';
 
-export const home: Locale['home'] = {};
+export const home: Locale['home'] = {
+  greeting: (nickname) => `${nickname}님`,
+  ready: '기록 대기 중',
+  recording: '기록 중',
+  tripInProgress: '이동 중이에요',
+  tripEndsByItself: '도착하면 자동으로 저장돼요.',
+  elapsedTime: '시간',
+  todaysPoints: '오늘 모은 포인트',
+  balance: (points) => `보유 포인트 ${points}`,
+  nextBonus: (distance, points) => `오늘 ${distance} 더 가면 보너스 ${points}`,
+  capProgress: (points, cap) => `하루 기본 적립 ${points} / ${cap}`,
+  capReached: (cap) => `오늘 기본 적립 ${cap}를 모두 채웠어요`,
+};

@@ -1,0 +1,1 @@
+export { CarbonReportScreen as default } from '../../../src/screens/CarbonReportScreen';

@@ -1,0 +1,44 @@
+import type { Report } from '../../api/reports';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLocale } from '../../hooks/useLocale';
+import type { DaySelection } from '../charts/DayChart';
+import { Card, Column, Text } from '../ui';
+import { DayDetails } from './DayDetails';
+import { DistanceChart } from './DistanceChart';
+import { ModeLegend } from './ModeLegend';
+
+interface DistanceCardProps extends DaySelection {
+  report: Report;
+}
+
+export function DistanceCard({ report, ...selection }: DistanceCardProps) {
+  const strings = useLocale().report;
+  const { formatDistance, formatSignedNumber } = useFormatter();
+  const { range, current, previous, days } = report;
+  const selectedDay = days.find((day) => day.date === selection.selectedDate);
+  const changeKm = Math.round(current.distanceKm - previous.distanceKm);
+
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Text variant="caption">
+          {strings.distance} · {strings.tripCount(current.tripCount)}
+        </Text>
+        <Text variant="title">{formatDistance(current.distanceKm)}</Text>
+        {previous.tripCount > 0 && (
+          <Text variant="caption">{strings.change[range](`${formatSignedNumber(changeKm)} km`)}</Text>
+        )}
+      </Column>
+      <DistanceChart days={days} {...selection} />
+      <ModeLegend distanceKmByMode={current.distanceKmByMode} />
+      {selectedDay && (
+        <DayDetails
+          day={selectedDay}
+          hasPrevious={selectedDay.date > current.startDate}
+          hasNext={selectedDay.date < current.endDate}
+          onSelectDate={selection.onSelectDate}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ColorName } from '../../theme';
+
+export const CHART_MODES = ['car', 'transit', 'other'] as const;
+
+export const MODE_COLORS = {
+  car: 'primary',
+  transit: 'transit',
+  other: 'positive',
+} as const satisfies Record<string, ColorName>;
+
+export const SCORE_COLORS = {
+  safetyScore: 'primary',
+  ecoScore: 'positive',
+} as const satisfies Record<string, ColorName>;
+
+export type ScoreName = keyof typeof SCORE_COLORS;

@@ -1,0 +1,116 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { createDefaultApiServer } from '../../test/apiServer';
+import { buildHomeSummary, buildStanding } from '../../test/apiServer/routes/reports';
+import { advanceTime, renderApp, TEST_NOW_MS } from '../../test/renderApp';
+
+const TODAY = { earnedPoints: 72, basePoints: 36, bonusRemainingKm: 13.2 };
+const GRADE_A = { grade: 'A', bonusPercent: 100, safetyScore: 93, qualifyingDistanceKm: 50 };
+
+function renderHome(today = TODAY, options = {}) {
+  const server = createDefaultApiServer();
+  const overrides = { pointsBalance: 5240, standing: buildStanding(GRADE_A) };
+  server.handle('get', '/home', () => buildHomeSummary(today, overrides));
+  return renderApp('/', { server, ...options });
+}
+
+/** Renders Home from a cached summary while the request never ends. */
+function renderFromCache(today) {
+  const server = createDefaultApiServer();
+  server.handle('get', '/home', () => new Promise(() => {}));
+  const prepare = ({ queryClient }) =>
+    queryClient.setQueryData(['home'], buildHomeSummary(today), { updatedAt: 1 });
+  return renderApp('/', { server, prepare });
+}
+
+/** Drives north at 36 km/h with one fix per second. */
+async function drive(services, { durationS }) {
+  await act(async () => {
+    for (let second = 0; second <= durationS; second++) {
+      jest.setSystemTime(TEST_NOW_MS + second * 1000);
+      await services.locationSource.emitFix({
+        timeMs: Date.now(),
+        lat: 37.5 + (second * 10) / 111_195,
+        lon: 127,
+        speedKmh: 36,
+        accuracyM: 5,
+        isMocked: false,
+      });
+    }
+  });
+}
+
+it('greets the user and says that tracking is ready', async () => {
+  await renderHome();
+
+  expect(await screen.findByRole('heading', { name: 'Hi, Jiwoo' })).toBeVisible();
+  expect(screen.getByText('Ready to track')).toBeVisible();
+});
+
+it("shows today's points with the progress to the bonus and the cap", async () => {
+  await renderHome();
+
+  expect(await screen.findByText('+72 P')).toBeVisible();
+  expect(screen.getByText('14 km more today for a +20 P bonus')).toBeVisible();
+  expect(screen.getByText('36 of 100 P daily base points')).toBeVisible();
+});
+
+it('says when the daily cap is reached', async () => {
+  await renderHome({ ...TODAY, basePoints: 100 });
+
+  expect(await screen.findByText("You reached today's 100 P of base points")).toBeVisible();
+});
+
+it.each([
+  [/5,240 P/, '/rewards'],
+  [/Grade A doubles your trip points/, '/grade'],
+])('opens the screen of the card that says %s', async (text, expectedPathname) => {
+  const { getPathname } = await renderHome();
+
+  await userEvent.press(await screen.findByText(text));
+
+  expect(getPathname()).toBe(expectedPathname);
+});
+
+it('renders from the cache without waiting for the network', async () => {
+  await renderFromCache(TODAY);
+
+  expect(await screen.findByText('+72 P')).toBeVisible();
+});
+
+it("does not show the cached points of yesterday as today's", async () => {
+  await renderFromCache({ ...TODAY, date: '2027-01-10' });
+
+  expect(await screen.findByText('50 km more today for a +20 P bonus')).toBeVisible();
+  expect(screen.queryByText('+72 P')).toBeNull();
+});
+
+it('offers a retry when the summary fails to load', async () => {
+  const server = createDefaultApiServer();
+  server.refuse('get', '/home');
+  await renderApp('/', { server });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  server.handle('get', '/home', () => buildHomeSummary(TODAY));
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('+72 P')).toBeVisible();
+});
+
+it('does not say that tracking is ready while location is refused', async () => {
+  await renderHome(TODAY, { permissions: { location: { status: 'denied', canAskAgain: false } } });
+
+  expect(await screen.findByText('Tracking off')).toBeVisible();
+  expect(screen.queryByText('Ready to track')).toBeNull();
+});
+
+it('shows the distance and the running time of the trip in progress', async () => {
+  const { services } = await renderHome();
+
+  await drive(services, { durationS: 120 });
+  await advanceTime(5_000);
+
+  expect(screen.getByRole('heading', { name: 'Trip in progress' })).toBeVisible();
+  expect(screen.getByText('1.2 km')).toBeVisible();
+  expect(screen.getByText(/^2:0[56]$/)).toBeVisible();
+});
