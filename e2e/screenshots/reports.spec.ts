@@ -26,14 +26,7 @@ test('Home during a trip', async ({ page, phone, strings: { home } }) => {
   await phone.openSignedIn('/');
   await expect(phone.getText(home.ready)).toBeVisible();
 
-  await page.evaluate(async () => {
-    const { clock, services } = gilmoaDevTools;
-    const startMs = clock.now() - 420_000;
-    for (let second = 0; second < 420; second++) {
-      const position = { lat: 37.5 + second * 0.0001, lon: 127, speedKmh: 40, accuracyM: 5 };
-      await services.locationSource.emitFix({ ...position, timeMs: startMs + second * 1000 });
-    }
-  });
+  await replayScenario(phone, 'unfinishedDrive');
 
   await expect(phone.getText(home.tripInProgress)).toBeVisible();
   await captureScreen(page, 'home-recording');

@@ -29,7 +29,7 @@ async function drive(services, { durationS }) {
     for (let second = 0; second <= durationS; second++) {
       jest.setSystemTime(TEST_NOW_MS + second * 1000);
       await services.locationSource.emitFix({
-        timeMs: Date.now(),
+        timestampMs: Date.now(),
         lat: 37.5 + (second * 10) / 111_195,
         lon: 127,
         speedKmh: 36,

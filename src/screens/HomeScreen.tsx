@@ -1,11 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 
+import { EventBanners } from '../components/events/EventBanners';
 import { GradeCard } from '../components/grade/GradeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { LiveTripCard } from '../components/home/LiveTripCard';
 import { PointsCard } from '../components/home/PointsCard';
-import { QueryView, Screen, ScrollContent } from '../components/ui';
+import { ParkingCard } from '../components/parking/ParkingCard';
+import { TrackingBanner } from '../components/tracking/TrackingBanner';
+import { QueryView, Row, Screen, ScrollContent } from '../components/ui';
 import { useHomeSummary } from '../hooks/home/useHomeSummary';
 
 const SKELETON_HEIGHTS = [186, 132];
@@ -19,6 +22,7 @@ export function HomeScreen() {
     <Screen isTab>
       <HomeHeader />
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
+        <TrackingBanner />
         <LiveTripCard />
         <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
           {(summary) => (
@@ -28,6 +32,10 @@ export function HomeScreen() {
             </>
           )}
         </QueryView>
+        <Row gap="md" align="stretch">
+          <ParkingCard />
+        </Row>
+        <EventBanners />
       </ScrollContent>
     </Screen>
   );

@@ -6,7 +6,10 @@ export const MAX_CUSTOM_DAY_COUNT = 92;
 export const DAYS_PER_WEEK = 7;
 const MAX_DAYS_PER_MONTH = 31;
 
-export function getCalendarPeriod(range: Exclude<ReportRange, 'custom'>, date: string): ReportPeriod {
+export function getCalendarPeriod(
+  range: Exclude<ReportRange, 'custom'>,
+  date: string,
+): ReportPeriod {
   if (range === 'week') {
     const daysSinceMonday = (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
     const startDate = addDays(date, -daysSinceMonday);
@@ -23,7 +26,10 @@ export function getAdjacentPeriod(period: ReportPeriod, direction: -1 | 1): Repo
   if (period.range === 'custom') {
     return { ...period, startDate, endDate: addDays(period.endDate, offsetDays) };
   }
-  return getCalendarPeriod(period.range, direction === 1 ? startDate : addDays(period.startDate, -1));
+  return getCalendarPeriod(
+    period.range,
+    direction === 1 ? startDate : addDays(period.startDate, -1),
+  );
 }
 
 export function listDates(period: ReportPeriod): string[] {
@@ -38,7 +44,10 @@ export function parsePeriod(
   if (range === 'custom' && isDate(startDate) && isDate(endDate)) {
     return { range, startDate, endDate };
   }
-  return getCalendarPeriod(range === 'month' ? range : 'week', isDate(startDate) ? startDate : today);
+  return getCalendarPeriod(
+    range === 'month' ? range : 'week',
+    isDate(startDate) ? startDate : today,
+  );
 }
 
 function countDays({ startDate, endDate }: ReportPeriod): number {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useLocale } from '../../hooks/useLocale';
 import { sizes, spacing } from '../../theme';
+import { InboxButton } from '../notifications/InboxButton';
 import { Row, Text } from '../ui';
 import { TrackingPill } from './TrackingPill';
 
@@ -19,11 +20,12 @@ export function HomeHeader() {
         </Text>
         <TrackingPill />
       </Row>
+      <InboxButton />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.tabBar, paddingHorizontal: sizes.screenPadding },
+  header: { minHeight: sizes.tabBar, paddingLeft: sizes.screenPadding, paddingRight: spacing.sm },
   greeting: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -25,7 +25,10 @@ export function CarbonByModeCard({ carbon }: CarbonByModeCardProps) {
               <Text>{common.modes[mode]}</Text>
               <Text variant="bodyStrong">{formatMass(co2G)}</Text>
             </Row>
-            <ProgressBar progress={co2G && co2G / carbon.co2G} color={MODE_APPEARANCE[mode].color} />
+            <ProgressBar
+              progress={co2G && co2G / carbon.co2G}
+              color={MODE_APPEARANCE[mode].color}
+            />
             <Text variant="caption">
               {formatDistance(distanceKm)} · {formatMass(co2GPerKm)}/km
             </Text>

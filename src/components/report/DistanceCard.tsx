@@ -26,7 +26,9 @@ export function DistanceCard({ report, ...selection }: DistanceCardProps) {
         </Text>
         <Text variant="title">{formatDistance(current.distanceKm)}</Text>
         {previous.tripCount > 0 && (
-          <Text variant="caption">{strings.change[range](`${formatSignedNumber(changeKm)} km`)}</Text>
+          <Text variant="caption">
+            {strings.change[range](`${formatSignedNumber(changeKm)} km`)}
+          </Text>
         )}
       </Column>
       <DistanceChart days={days} {...selection} />

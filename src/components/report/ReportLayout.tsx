@@ -33,7 +33,11 @@ export function ReportLayout({ title, children }: ReportLayoutProps) {
     <Screen
       title={title}
       headerActions={
-        <IconButton icon="calendar-outline" accessibilityLabel={picker.title} onPress={openPicker} />
+        <IconButton
+          icon="calendar-outline"
+          accessibilityLabel={picker.title}
+          onPress={openPicker}
+        />
       }
     >
       <ScrollContent onRefresh={query.refetch}>

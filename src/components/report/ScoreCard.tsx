@@ -25,7 +25,11 @@ export function ScoreCard({ report, scoreName, ...selection }: ScoreCardProps) {
       <Text variant="caption">{strings[scoreName]}</Text>
       <Row gap="xs" align="baseline">
         <Text variant="figure">{formatScore(score)}</Text>
-        <ChangeLabel value={score} previousValue={report.previous[scoreName]} range={report.range} />
+        <ChangeLabel
+          value={score}
+          previousValue={report.previous[scoreName]}
+          range={report.range}
+        />
       </Row>
       {score === null ? (
         <Text variant="caption">{strings.noCarTrips}</Text>

@@ -1,10 +1,10 @@
 import type { TripDetail } from '../../api/trips';
 import { useLocale } from '../../hooks/useLocale';
 import type { ColorName } from '../../theme';
+import { MAX_SCORE } from '../../utils/score';
 import { ProgressRing, Text } from '../ui';
 
 const SIZE = 80;
-const MAX_SCORE = 100;
 const MIN_GOOD_SAFETY_SCORE = 90;
 const MIN_FAIR_SAFETY_SCORE = 70;
 

@@ -6,5 +6,9 @@ import { useRuntime } from '../useRuntime';
 
 export function useGradeDetails(): UseQueryResult<GradeDetails> {
   const { api } = useRuntime();
-  return useQuery({ ...PERSISTED_QUERY, queryKey: ['grade'], queryFn: () => fetchGradeDetails(api) });
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['grade'],
+    queryFn: () => fetchGradeDetails(api),
+  });
 }

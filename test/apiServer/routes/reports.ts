@@ -49,7 +49,11 @@ export function buildReport(period: ReportPeriod, overrides: ReportOverrides = {
     range: period.range,
     current: { ...buildSummary(period), ...overrides.current },
     previous: { ...buildSummary(getAdjacentPeriod(period, -1)), ...overrides.previous },
-    days: listDates(period).map((date) => ({ ...NO_TRAVEL, date, ...overrides.daysByDate?.[date] })),
+    days: listDates(period).map((date) => ({
+      ...NO_TRAVEL,
+      date,
+      ...overrides.daysByDate?.[date],
+    })),
   };
 }
 

@@ -108,7 +108,8 @@ export const report = {
     },
     levels: 'Grades and bonuses',
     rule: 'Your grade is your average safety score over the last 30 days. Longer drives count more.',
-    levelBonus: (percent: number): string => (percent > 0 ? `+${percent}% trip points` : 'No bonus'),
+    levelBonus: (percent: number): string =>
+      percent > 0 ? `+${percent}% trip points` : 'No bonus',
     threshold: (score: number) => `Safety ${score} or more`,
     lowestLevel: 'Lower, or not graded',
     currentLevel: 'You',

@@ -76,7 +76,9 @@ export const report: Locale['report'] = {
     title: '내 등급',
     name: (grade) => `${grade}등급`,
     bonus: (grade, percent) =>
-      percent === 100 ? `${grade}등급은 이동 포인트 2배` : `${grade}등급은 이동 포인트 +${percent}%`,
+      percent === 100
+        ? `${grade}등급은 이동 포인트 2배`
+        : `${grade}등급은 이동 포인트 +${percent}%`,
     noBonus: '부드럽게 운전하면 보너스를 받아요',
     noRecentDrive: '최근 30일간 운전 기록이 없어요',
     qualifying: (distance) => `등급 산정까지 ${distance}`,
