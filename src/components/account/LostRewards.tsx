@@ -28,7 +28,7 @@ export function LostRewards() {
       <ListRow
         icon="ticket-outline"
         title={account.lostCoupons}
-        subtitle={[...new Set(coupons.map(({ item }) => item.title))].join(', ')}
+        subtitle={[...new Set(coupons.map(({ item }) => item.title))].join(' · ')}
         trailing={<Text variant="bodyStrong">{formatNumber(coupons.length)}</Text>}
       />
     </ListGroup>

@@ -3,12 +3,14 @@ import type { Locale } from '../../i18n';
 import { useFormatter } from '../useFormatter';
 import { useLocale } from '../useLocale';
 
+const OS_LABELS: Record<string, string> = { ios: 'iOS', android: 'Android' };
+
 export type CheckName = keyof Locale['support']['checks'];
 
 export function useDiagnosticTexts(diagnostics: Diagnostics): Record<CheckName, string> {
   const { common, support } = useLocale();
   const { formatDateTime } = useFormatter();
-  const { lastFixAt, unsentTripCount } = diagnostics;
+  const { lastFixAt, osName, unsentTripCount } = diagnostics;
   return {
     location: diagnostics.isLocationServiceEnabled
       ? support.permissionStatuses[diagnostics.locationPermission]
@@ -20,6 +22,6 @@ export function useDiagnosticTexts(diagnostics: Diagnostics): Record<CheckName, 
     unsentTrips: unsentTripCount ? support.unsentTripCount(unsentTripCount) : support.noUnsentTrips,
     connection: diagnostics.isOnline ? support.online : common.offline,
     app: diagnostics.appVersion,
-    system: `${diagnostics.osName} ${diagnostics.osVersion}`,
+    system: `${OS_LABELS[osName] ?? osName} ${diagnostics.osVersion}`,
   };
 }
