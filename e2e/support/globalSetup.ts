@@ -13,7 +13,7 @@ export default function createTemplateDatabase() {
   runPythonModule(['dev.e2e', 'create-template', templateName, mediaDirectory]);
 
   return () => {
-    runPythonModule(['dev.e2e', 'drop-template', templateName]);
+    runPythonModule(['dev.e2e', 'drop', templateName]);
     rmSync(mediaDirectory, { recursive: true });
   };
 }

@@ -7,12 +7,13 @@ import { requirePythonPath, SERVER_DIRECTORY } from '../../scripts/python';
 
 const STARTUP_TIMEOUT_MS = 90_000;
 
-export function runPythonModule(moduleArguments: string[], environment = {}) {
-  execFileSync(requirePythonPath(), ['-m', ...moduleArguments], {
+/** Returns the standard output of the module. */
+export function runPythonModule(moduleArguments: string[], environment = {}): string {
+  return execFileSync(requirePythonPath(), ['-m', ...moduleArguments], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...environment },
-    stdio: 'inherit',
-  });
+    encoding: 'utf8',
+  }).trim();
 }
 
 export async function findFreePort(): Promise<number> {

@@ -49,9 +49,16 @@ async def seed_template(context: AppContext) -> None:
     await context.engine.dispose()
 
 
-@cli.command()
-def drop_template(template_name: str) -> None:
-    drop_database(get_sibling_url(template_name))
+@cli.command("create-empty")
+def create_empty_database(database_name: str) -> None:
+    """Print the URL of the new database."""
+    create_database_if_missing(get_sibling_url(database_name))
+    print(get_sibling_url(database_name))
+
+
+@cli.command("drop")
+def drop_named_database(database_name: str) -> None:
+    drop_database(get_sibling_url(database_name))
 
 
 @cli.command()

@@ -24,6 +24,9 @@ class Settings(DatabaseSettings):
     media_directory: Path
     host: str = "127.0.0.1"
     port: int = 8000
+    # Comma-separated addresses or networks whose X-Forwarded-For and -Proto are believed.
+    trusted_proxies: str = ""
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     # Mobile carriers put many subscribers behind one address.
     sms_hourly_limit_per_address: int = Field(default=60, ge=1)
 

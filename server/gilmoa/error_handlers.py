@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 from gilmoa.errors import (
     DomainError,
+    InternalError,
     InvalidFieldError,
     LimitExceededError,
     NotFoundError,
@@ -76,3 +77,8 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.error("Database unavailable", exc_info=error)
         return render_domain_error(request, ServiceUnavailableError())
+
+    # Starlette raises the error again after this response, and uvicorn logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        return render_domain_error(request, InternalError())

@@ -50,6 +50,15 @@ class NotFoundError(DomainError):
     message = LocalizedText(en="We couldn't find that.", ko="요청한 내용을 찾을 수 없어요.")
 
 
+class InternalError(DomainError):
+    status_code = 500
+    code = "internal_error"
+    message = LocalizedText(
+        en="Something went wrong on our side. Please try again.",
+        ko="서버에 문제가 생겼어요. 다시 시도해 주세요.",
+    )
+
+
 class ServiceUnavailableError(DomainError):
     status_code = 503
     code = "service_unavailable"

@@ -8,12 +8,18 @@ from fastapi import FastAPI
 
 from gilmoa.body_limit import BodyLimitMiddleware
 from gilmoa.community.schemas import MAX_POST_REQUEST_MB
-from gilmoa.config import Settings, load_settings
+from gilmoa.config import Settings
 from gilmoa.context import Dependencies, create_context
-from gilmoa.database import require_database
 from gilmoa.error_handlers import ErrorBody, add_error_handlers
-from gilmoa.production import create_production_dependencies
+from gilmoa.production import prepare_production_process
+from gilmoa.request_log import RequestLogMiddleware
 from gilmoa.routers import ROUTERS
+
+SHUTDOWN_TIMEOUT_S = 20
+# Longer than the usual 60 s of a load balancer, which would otherwise reuse a closed connection.
+KEEP_ALIVE_TIMEOUT_S = 75
+# Clients send nothing but their token over a socket.
+MAX_SOCKET_MESSAGE_BYTES = 4096
 
 
 @asynccontextmanager
@@ -33,6 +39,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.add_middleware(BodyLimitMiddleware, upload_limits_mb={"/posts": MAX_POST_REQUEST_MB})
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -50,15 +57,20 @@ def serve_app(settings: Settings, dependencies: Dependencies) -> None:
         create_app(settings, dependencies),
         host=settings.host,
         port=settings.port,
+        forwarded_allow_ips=settings.trusted_proxies,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         # Socket messages are small, and compression keeps zlib buffers for every connection.
         ws_per_message_deflate=False,
     )
 
 
 def main() -> None:
-    settings = load_settings(Settings)
-    dependencies = create_production_dependencies()
-    require_database(settings.database_url)
+    settings, dependencies = prepare_production_process()
     serve_app(settings, dependencies)
 
 

@@ -1,9 +1,12 @@
-"""The dependencies of the production API and worker."""
+"""The startup that the production API and worker share."""
 
 from gilmoa.auth.sms import SmtpSmsSender
 from gilmoa.clock import SystemClock
-from gilmoa.config import SmtpSettings, load_settings
+from gilmoa.config import Settings, SmtpSettings, load_settings
 from gilmoa.context import Dependencies
+from gilmoa.database import require_database
+from gilmoa.log_format import configure_logging
+from gilmoa.migration import require_migrated_database
 from gilmoa.rewards.issuer import PartnerCodeIssuer
 
 
@@ -13,3 +16,13 @@ def create_production_dependencies() -> Dependencies:
         coupon_issuer=PartnerCodeIssuer(),
         sms_sender=SmtpSmsSender(load_settings(SmtpSettings)),
     )
+
+
+def prepare_production_process() -> tuple[Settings, Dependencies]:
+    """Exit with one line if a setting is missing or the database is not usable."""
+    settings = load_settings(Settings)
+    dependencies = create_production_dependencies()
+    require_database(settings.database_url)
+    require_migrated_database(settings.database_url)
+    configure_logging(settings.log_level)
+    return settings, dependencies

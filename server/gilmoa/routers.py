@@ -6,6 +6,7 @@ from gilmoa.accounts.router import router as accounts_router
 from gilmoa.auth.router import router as auth_router
 from gilmoa.community.router import router as community_router
 from gilmoa.events.router import router as events_router
+from gilmoa.health.router import router as health_router
 from gilmoa.invites.router import router as invites_router
 from gilmoa.ledger.router import router as ledger_router
 from gilmoa.notifications.router import router as notifications_router
@@ -21,6 +22,7 @@ ROUTERS: list[APIRouter] = [
     accounts_router,
     auth_router,
     community_router,
+    health_router,
     invites_router,
     notifications_router,
     notification_socket_router,

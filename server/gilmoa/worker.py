@@ -1,18 +1,15 @@
 """The production entry point of the background jobs: `python -m gilmoa.worker`."""
 
 import asyncio
-import logging
 import signal
 from collections.abc import Sequence
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from gilmoa.config import Settings, load_settings
 from gilmoa.context import AppContext, create_context
-from gilmoa.database import require_database
 from gilmoa.jobs import JOBS, Job, run_job
-from gilmoa.production import create_production_dependencies
+from gilmoa.production import prepare_production_process
 
 
 def create_scheduler(context: AppContext, jobs: Sequence[Job]) -> AsyncIOScheduler:
@@ -41,10 +38,7 @@ async def run_worker(context: AppContext) -> None:
 
 
 def main() -> None:
-    logging.basicConfig(level=logging.WARNING)
-    settings = load_settings(Settings)
-    dependencies = create_production_dependencies()
-    require_database(settings.database_url)
+    settings, dependencies = prepare_production_process()
     asyncio.run(run_worker(create_context(settings, dependencies)))
 
 

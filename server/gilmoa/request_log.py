@@ -1,0 +1,56 @@
+"""Gives each request an id, and logs its route, status and duration."""
+
+import logging
+import re
+import time
+from http import HTTPStatus
+from uuid import uuid4
+
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.contextvars import bind_contextvars
+
+logger = logging.getLogger(__name__)
+
+REQUEST_ID_HEADER = "X-Request-ID"
+REQUEST_ID_PATTERN = re.compile(r"[0-9A-Za-z-]{8,64}")
+
+
+def get_request_id(scope: Scope) -> str:
+    """Reuse the id that a proxy assigned, so that its log and ours can be joined."""
+    forwarded_id = Headers(scope=scope).get(REQUEST_ID_HEADER, "")
+    return forwarded_id if REQUEST_ID_PATTERN.fullmatch(forwarded_id) else uuid4().hex
+
+
+class RequestLogMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+
+        request_id = get_request_id(scope)
+        bind_contextvars(request_id=request_id)
+        started_at = time.perf_counter()
+        status: int = HTTPStatus.INTERNAL_SERVER_ERROR.value
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status
+            if message["type"] == "http.response.start":
+                status = message["status"]
+                MutableHeaders(scope=message)[REQUEST_ID_HEADER] = request_id
+            await send(message)
+
+        try:
+            await self._app(scope, receive, send_with_request_id)
+        finally:
+            fields = {
+                "method": scope["method"],
+                # The template, because a path or query can contain what a client typed.
+                "route": getattr(scope.get("route"), "path", None),
+                "status": status,
+                "duration_ms": round((time.perf_counter() - started_at) * 1000, 1),
+            }
+            logger.info("request", extra=fields)
