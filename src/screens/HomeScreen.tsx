@@ -7,6 +7,7 @@ import { HomeHeader } from '../components/home/HomeHeader';
 import { LiveTripCard } from '../components/home/LiveTripCard';
 import { PointsCard } from '../components/home/PointsCard';
 import { ParkingCard } from '../components/parking/ParkingCard';
+import { QuizCard } from '../components/quiz/QuizCard';
 import { TrackingBanner } from '../components/tracking/TrackingBanner';
 import { QueryView, Row, Screen, ScrollContent } from '../components/ui';
 import { useHomeSummary } from '../hooks/home/useHomeSummary';
@@ -34,6 +35,7 @@ export function HomeScreen() {
         </QueryView>
         <Row gap="md" align="stretch">
           <ParkingCard />
+          <QuizCard />
         </Row>
         <EventBanners />
       </ScrollContent>
