@@ -23,6 +23,7 @@ export const durationMs = { short: 200, long: 800 } as const;
 
 export const chartSizes = {
   largeHeight: 132,
+  mediumHeight: 72,
   smallHeight: 44,
   ring: 96,
   maxBarWidth: 26,

@@ -46,7 +46,7 @@ export function ScoreLineChart({
           <G key={label}>
             <GuideLine y={getY(score)} />
             <SvgText
-              y={getY(score) - spacing.xs}
+              y={getY(score) + spacing.lg}
               fill={colors.onSurfaceVariant}
               fontFamily={typography.tabLabel.fontFamily}
               fontSize={typography.tabLabel.fontSize}

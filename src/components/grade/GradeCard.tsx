@@ -4,7 +4,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { chartSizes } from '../../theme';
 import { MAX_SCORE } from '../../utils/score';
 import { LabelledBar } from '../charts/LabelledBar';
-import { SCORE_COLORS } from '../report/chartColors';
+import { SCORE_COLORS, SCORE_NAMES } from '../report/chartColors';
 import { Card, Column, ProgressRing, Row, Text } from '../ui';
 
 interface GradeCardProps {
@@ -37,7 +37,7 @@ export function GradeCard({ standing, onPress }: GradeCardProps) {
           <Text variant="display">{grade}</Text>
         </ProgressRing>
         <Column gap="sm" isFlexible>
-          {(['safetyScore', 'ecoScore'] as const).map((scoreName) => (
+          {SCORE_NAMES.map((scoreName) => (
             <LabelledBar
               key={scoreName}
               label={report[scoreName]}

@@ -2,7 +2,6 @@ import type { GradeDetails } from '../../api/reports';
 import { useLocale } from '../../hooks/useLocale';
 import { InsightCard } from '../report/InsightCard';
 import { ScoreForecast } from '../report/ScoreForecast';
-import { EVENT_APPEARANCE } from '../trips/appearance';
 
 interface HabitCardProps {
   details: GradeDetails;
@@ -27,8 +26,8 @@ export function HabitCard({ details: { standing, costliestHabit: habit } }: Habi
   const isPromotion = habit.gradeWithout !== standing.grade;
   return (
     <InsightCard
-      icon={EVENT_APPEARANCE[habit.type].icon}
-      color={habit.type}
+      icon="warning"
+      color="caution"
       caption={strings.habitCaption}
       title={strings.habitTitle(trips.eventTypes[habit.type], habit.eventCount)}
       message={isPromotion ? `${strings.promotion(habit.gradeWithout)} ${tip}` : tip}

@@ -9,6 +9,9 @@ import { ScoreLineChart } from '../charts/ScoreLineChart';
 import { SCORE_COLORS, type ScoreName } from '../report/chartColors';
 import { Card, Column, Row, SegmentedControl, Text } from '../ui';
 
+// A threshold further than this from every score would flatten the line.
+const MAX_GUIDE_DISTANCE = 10;
+
 interface TrendCardProps {
   details: GradeDetails;
 }
@@ -21,7 +24,13 @@ export function TrendCard({ details: { trend, levels } }: TrendCardProps) {
   const days = trend.map((day) => ({ date: day.date, score: day[scoreName] }));
   const shownDay = days.find((day) => day.date === selectedDate) ?? days.at(-1);
   const gradeGuides = levels
-    .filter((level) => level.minSafetyScore > 0)
+    .filter(
+      ({ minSafetyScore }) =>
+        minSafetyScore > 0 &&
+        days.some(
+          ({ score }) => score !== null && Math.abs(score - minSafetyScore) <= MAX_GUIDE_DISTANCE,
+        ),
+    )
     .map(({ grade, minSafetyScore }) => ({
       score: minSafetyScore,
       label: `${grade} ${minSafetyScore}`,

@@ -17,6 +17,10 @@ export function DistanceCard({ report, ...selection }: DistanceCardProps) {
   const { range, current, previous, days } = report;
   const selectedDay = days.find((day) => day.date === selection.selectedDate);
   const changeKm = Math.round(current.distanceKm - previous.distanceKm);
+  const comparison =
+    changeKm === 0
+      ? strings.previousValue[range](formatDistance(previous.distanceKm))
+      : strings.change[range](`${formatSignedNumber(changeKm)} km`);
 
   return (
     <Card>
@@ -25,11 +29,7 @@ export function DistanceCard({ report, ...selection }: DistanceCardProps) {
           {strings.distance} · {strings.tripCount(current.tripCount)}
         </Text>
         <Text variant="title">{formatDistance(current.distanceKm)}</Text>
-        {previous.tripCount > 0 && (
-          <Text variant="caption">
-            {strings.change[range](`${formatSignedNumber(changeKm)} km`)}
-          </Text>
-        )}
+        {previous.tripCount > 0 && <Text variant="caption">{comparison}</Text>}
       </Column>
       <DistanceChart days={days} {...selection} />
       <ModeLegend distanceKmByMode={current.distanceKmByMode} />

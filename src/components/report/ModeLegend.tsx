@@ -1,9 +1,6 @@
-import { StyleSheet } from 'react-native';
-
 import type { ReportDay } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
-import { spacing } from '../../theme';
 import { LegendItem } from '../charts/LegendItem';
 import { Row } from '../ui';
 import { CHART_MODES, MODE_COLORS } from './chartColors';
@@ -16,7 +13,7 @@ export function ModeLegend({ distanceKmByMode }: ModeLegendProps) {
   const { common } = useLocale();
   const { formatDistance } = useFormatter();
   return (
-    <Row gap="xs" isWrapping style={styles.legend}>
+    <Row gap="md" isWrapping>
       {CHART_MODES.filter((mode) => distanceKmByMode[mode] > 0).map((mode) => (
         <LegendItem
           key={mode}
@@ -27,7 +24,3 @@ export function ModeLegend({ distanceKmByMode }: ModeLegendProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { columnGap: spacing.md },
-});

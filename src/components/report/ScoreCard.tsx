@@ -4,6 +4,7 @@ import type { Report } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { chartSizes, spacing } from '../../theme';
+import { DayAxis } from '../charts/DayAxis';
 import type { DaySelection } from '../charts/DayChart';
 import { ScoreLineChart } from '../charts/ScoreLineChart';
 import { Card, Row, Text } from '../ui';
@@ -13,15 +14,17 @@ import { SCORE_COLORS, type ScoreName } from './chartColors';
 interface ScoreCardProps extends DaySelection {
   report: Report;
   scoreName: ScoreName;
+  /** Half the width and without an axis. */
+  isCompact: boolean;
 }
 
-export function ScoreCard({ report, scoreName, ...selection }: ScoreCardProps) {
+export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreCardProps) {
   const strings = useLocale().report;
   const { formatScore } = useFormatter();
   const score = report.current[scoreName];
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compact]}>
       <Text variant="caption">{strings[scoreName]}</Text>
       <Row gap="xs" align="baseline">
         <Text variant="figure">{formatScore(score)}</Text>
@@ -38,14 +41,16 @@ export function ScoreCard({ report, scoreName, ...selection }: ScoreCardProps) {
           title={strings[scoreName]}
           days={report.days.map((day) => ({ date: day.date, score: day[scoreName] }))}
           color={SCORE_COLORS[scoreName]}
-          height={chartSizes.smallHeight}
+          height={isCompact ? chartSizes.smallHeight : chartSizes.mediumHeight}
           {...selection}
         />
       )}
+      {score !== null && !isCompact && <DayAxis dates={report.days.map((day) => day.date)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xxs },
+  card: { gap: spacing.xs },
+  compact: { flex: 1 },
 });

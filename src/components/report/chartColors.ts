@@ -8,6 +8,8 @@ export const MODE_COLORS = {
   other: 'positive',
 } as const satisfies Record<string, ColorName>;
 
+export const SCORE_NAMES = ['safetyScore', 'ecoScore'] as const;
+
 export const SCORE_COLORS = {
   safetyScore: 'primary',
   ecoScore: 'positive',

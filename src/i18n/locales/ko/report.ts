@@ -69,7 +69,7 @@ export const report: Locale['report'] = {
     smoothMessage: '급출발, 급가속, 급감속, 과속이 한 번도 없었어요.',
     suggestionTitle: '다섯 번 중 한 번은 대중교통',
     suggestionMessage: (distance, mass) =>
-      `${distance}만 대중교통을 탔다면 CO₂를 ${mass} 줄일 수 있었어요. 포인트는 똑같이 쌓여요.`,
+      `${distance}만 대중교통을 탔다면\nCO₂를 ${mass} 줄일 수 있었어요.\n포인트는 똑같이 쌓여요.`,
     withTransit: '바꿨다면',
   },
   grade: {
