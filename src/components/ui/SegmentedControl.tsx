@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { iconSize, radius, sizes, spacing } from '../../theme';
+import { iconSize, opacity, radius, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import type { SelectionProps } from './selection';
 import { Text } from './Text';
@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isDisabled && !isSelected && styles.disabled]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
               {option.icon && <Icon name={option.icon} color={color} size={iconSize.sm} />}
@@ -52,6 +52,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: opacity.disabled },
   track: { flexDirection: 'row', borderRadius: radius.full },
   touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: {
