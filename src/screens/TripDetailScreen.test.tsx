@@ -108,7 +108,12 @@ it('shows a failed deletion in the sheet', async () => {
 });
 
 it('gives the reason of a rejected trip instead of its scores', async () => {
-  await renderTrip({ state: 'rejected', rejectionReason: 'tooShort', safetyScore: null, route: [] });
+  await renderTrip({
+    state: 'rejected',
+    rejectionReason: 'tooShort',
+    safetyScore: null,
+    route: [],
+  });
 
   expect(screen.getByText(/at least 0.5 km and lasts 2 minutes/)).toBeVisible();
   expect(screen.queryByRole('radio')).toBeNull();

@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import { WeekSummaryCard } from '../components/report/WeekSummaryCard';
 import { TrackingBanner } from '../components/tracking/TrackingBanner';
 import { PendingTripSheet } from '../components/trips/PendingTripSheet';
 import { TripDaySection } from '../components/trips/TripDaySection';
 import { EmptyState, Notice, PagedList, Pill, Screen } from '../components/ui';
 import { useTripDays } from '../hooks/trips/useTripDays';
 import { useLocale } from '../hooks/useLocale';
+import { listPagedItems } from '../hooks/usePagedQuery';
 import type { PendingTrip } from '../tracking/tracker';
 
 export function TripsScreen() {
@@ -16,6 +18,7 @@ export function TripsScreen() {
   // The trip outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
   const [selectedTrip, setSelectedTrip] = useState<PendingTrip | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasServerTrips = listPagedItems(query.data).length > 0;
   const hasOnlyLocalTrips = query.isLoadingError && days.length > 0;
 
   function openPendingTrip(trip: PendingTrip): void {
@@ -43,6 +46,7 @@ export function TripsScreen() {
         header={
           <>
             <TrackingBanner />
+            {hasServerTrips && <WeekSummaryCard />}
             {hasOnlyLocalTrips && (
               <Notice
                 icon="cloud-offline-outline"

@@ -7,6 +7,7 @@ import { Button, ListGroup, ListRow, Notice, SectionHeader, Text } from '../ui';
 import { EventMarker } from './EventMarker';
 
 const COLLAPSED_EVENT_COUNT = 5;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface DrivingEventListProps {
   events: DrivingEvent[];
@@ -20,7 +21,8 @@ export function DrivingEventList({ events }: DrivingEventListProps) {
 
   function describeSpeed(event: DrivingEvent): string {
     if (event.type === 'speeding') return eventList.speedingPeak(formatSpeed(event.value));
-    return `${formatNumber(event.fromSpeedKmh)} → ${formatSpeed(event.toSpeedKmh)}`;
+    const change = `${formatNumber(event.fromSpeedKmh)} → ${formatSpeed(event.toSpeedKmh)}`;
+    return change.replaceAll(' ', NO_BREAK_SPACE);
   }
 
   if (events.length === 0) {

@@ -39,13 +39,13 @@ export function TripRowLayout({
     >
       <RouteThumbnail route={route} appearance={appearance} />
       <Column gap="xxs" isFlexible>
-        <Row justify="space-between" isWrapping style={styles.line}>
+        <Row gap="xxs" justify="space-between" isWrapping>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="bodyStrong" color={statusColor}>
             {status}
           </Text>
         </Row>
-        <Row justify="space-between" isWrapping style={styles.line}>
+        <Row gap="xxs" justify="space-between" isWrapping>
           <Text variant="caption">{timeRange}</Text>
           <Text variant="caption">{statusDetail}</Text>
         </Row>
@@ -56,5 +56,4 @@ export function TripRowLayout({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  line: { rowGap: 0, columnGap: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TripDetail } from '../../api/trips';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
-import { iconSize, spacing } from '../../theme';
+import { iconSize } from '../../theme';
 import { Card, Divider, Icon, Row, Stat, Text } from '../ui';
 
 // At a text scale of 1.
@@ -33,7 +33,7 @@ export function TripStatsCard({ trip }: TripStatsCardProps) {
 
   return (
     <Card>
-      <Row justify="space-between" isWrapping style={styles.stats}>
+      <Row justify="space-between" isWrapping>
         {items.map((item) => (
           <View key={item.label} style={isNarrow && styles.halfWidth}>
             <Stat {...item} variant="bodyStrong" />
@@ -56,7 +56,6 @@ export function TripStatsCard({ trip }: TripStatsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  stats: { columnGap: 0, rowGap: spacing.md },
-  halfWidth: { width: '50%' },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
   note: { flex: 1 },
 });

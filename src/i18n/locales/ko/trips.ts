@@ -10,7 +10,7 @@ export const trips: Locale['trips'] = {
   pending: {
     uploading: '업로드 중…',
     refused: '전송 실패',
-    savedOnPhone: '기기에 저장됨',
+    savedOnPhone: '저장됨',
     uploadingTitle: '휴대폰에 안전하게 저장했어요',
     uploadingHint: '인터넷에 연결되면 자동으로 업로드되고, 점수와 포인트가 바로 반영돼요.',
     refusedTitle: '이 기록을 업로드하지 못했어요',
