@@ -2,16 +2,15 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { replayScenario } from '../support/tracking';
-import { fetchJson } from '../support/trips';
 
-test('trip list and details', async ({ api, page, phone, strings: { common, trips } }) => {
+test('trip list and details', async ({ page, phone, strings: { common, trips } }) => {
   await phone.openSignedIn('/trips');
   await expect(phone.getText(common.yesterday)).toBeVisible();
   await captureScreen(page, 'trips-list');
   await phone.getText(trips.notCounted).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trips-list-rejected');
 
-  const { items } = await fetchJson(api, phone, '/trips?limit=100');
+  const { items } = await phone.fetchJson('/trips?limit=100');
   const examples = {
     rejected: items.find((trip) => trip.state === 'rejected'),
     subway: items.find((trip) => trip.mode === 'transit'),

@@ -67,6 +67,12 @@ export class Phone {
     await this.pressButton(auth.signIn);
   }
 
+  /** Reads an API route as the signed-in user. */
+  async fetchJson(path: string) {
+    const options = { headers: this.authorization, failOnStatusCode: true };
+    return (await this.api.get(path, options)).json();
+  }
+
   async pressButton(name: string | RegExp) {
     await this.page.getByRole('button', { name, exact: true }).click();
   }
