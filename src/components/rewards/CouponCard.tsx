@@ -21,7 +21,7 @@ export function CouponCard({ coupon, onPress }: CouponCardProps) {
   const { item } = coupon;
   const status = getCouponStatus(coupon);
   const { icon, color } = COUPON_STATUS_STYLES[status];
-  const origin = `${item.partnerName} · ${formatDate(coupon.createdAt)}`;
+  const origin = `${formatDate(coupon.createdAt)} · ${item.partnerName}`;
   return (
     <Card
       onPress={onPress}
@@ -35,7 +35,9 @@ export function CouponCard({ coupon, onPress }: CouponCardProps) {
       />
       <Column isFlexible gap="xxs">
         <Text variant="bodyStrong">{item.title}</Text>
-        <Text variant="caption">{origin}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {origin}
+        </Text>
         <Row gap="xs">
           <Icon name={icon} color={color} size={iconSize.sm} />
           <Text variant="captionStrong" color={color} style={styles.status}>

@@ -17,7 +17,7 @@ interface CouponDetailsProps {
 export function CouponDetails({ coupon }: CouponDetailsProps) {
   const { common, rewards } = useLocale();
   const { coupons } = rewards;
-  const { formatPoints, formatDateTime } = useFormatter();
+  const { formatPoints, formatDate, formatDateTime } = useFormatter();
   const [isCopied, setIsCopied] = useState(false);
   const { code, state, item, refundDueAt } = coupon;
 
@@ -27,7 +27,7 @@ export function CouponDetails({ coupon }: CouponDetailsProps) {
     const refundTime = formatDateTime(refundDueAt);
     return (
       <>
-        <ItemHeader item={item} caption={`${cost} · ${formatDateTime(coupon.createdAt)}`} />
+        <ItemHeader item={item} caption={`${cost} · ${formatDate(coupon.createdAt)}`} />
         <Notice
           {...COUPON_STATUS_STYLES[state]}
           title={coupons.statuses[state]}
