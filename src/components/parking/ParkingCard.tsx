@@ -1,12 +1,11 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { useParking } from '../../hooks/parking/useParking';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { MINUTE_MS } from '../../utils/time';
-import { Card, Column, IconTile, Text } from '../ui';
+import { HomeTile } from '../home/HomeTile';
 
 /** The tile on Home. */
 export function ParkingCard() {
@@ -29,21 +28,12 @@ export function ParkingCard() {
 
   const [value, detail] = describeLocation();
   return (
-    <Card
-      accessibilityLabel={`${parking.lastParking}, ${value}, ${detail}`}
+    <HomeTile
+      icon="location"
+      label={parking.lastParking}
+      value={value}
+      detail={detail}
       onPress={() => router.push('/parking')}
-      style={styles.card}
-    >
-      <IconTile name="location" />
-      <Column gap="xxs">
-        <Text variant="caption">{parking.lastParking}</Text>
-        <Text variant="heading">{value}</Text>
-        <Text variant="caption">{detail}</Text>
-      </Column>
-    </Card>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});

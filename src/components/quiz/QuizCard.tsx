@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { listQuizzes } from '../../hooks/quiz/quizSnapshot';
 import { useQuizSnapshot } from '../../hooks/quiz/useQuizSnapshot';
@@ -7,7 +6,7 @@ import { useServerNow } from '../../hooks/quiz/useServerNow';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { getSeoulDate, SECOND_MS } from '../../utils/time';
-import { Card, Column, IconTile, Text } from '../ui';
+import { HomeTile } from '../home/HomeTile';
 
 const UNKNOWN_VALUE = '–';
 
@@ -32,24 +31,14 @@ export function QuizCard() {
   const { label, value } = getHeadline();
   const detail = quiz ? strings.prize(formatPoints(quiz.prizePool)) : strings.schedule;
   return (
-    <Card
+    <HomeTile
+      icon="trophy"
+      iconColor="caution"
+      label={label}
+      value={value}
+      detail={detail}
+      isHighlighted={isLive}
       onPress={() => router.push('/quiz')}
-      accessibilityLabel={`${label} ${value}, ${detail}`}
-      border={isLive ? 'primary' : undefined}
-      style={styles.card}
-    >
-      <IconTile name="trophy" color="caution" />
-      <Column gap="xxs">
-        <Text variant="caption">{label}</Text>
-        <Text variant="heading" color={isLive ? 'primaryText' : undefined}>
-          {value}
-        </Text>
-        <Text variant="caption">{detail}</Text>
-      </Column>
-    </Card>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});
