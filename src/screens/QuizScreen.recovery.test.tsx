@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Refusal } from '../../test/apiServer';
 import {
@@ -130,4 +130,14 @@ it('shows why an answer was refused', async () => {
   await pressButton('30 km/h');
 
   expect(screen.getByText('Time was up.')).toBeOnTheScreen();
+});
+
+it('sends an answer although the phone clock has just jumped past the deadline', async () => {
+  const { server } = await openQuiz(buildQuestionState(0), { elapsedS: 1, answers: [] });
+  jest.setSystemTime(Date.now() + 60_000);
+
+  fireEvent.press(screen.getByRole('button', { name: '30 km/h' }));
+  await advanceTime(1);
+
+  expect(server.listRequests('post', ANSWER_PATH)).toHaveLength(1);
 });

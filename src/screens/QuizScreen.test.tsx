@@ -148,9 +148,7 @@ describe('result', () => {
   it('announces the rollover when nobody survived', async () => {
     await openQuiz(buildEndedState({ winnerCount: 0, prizeShare: 0 }), { elapsedS: 150 });
 
-    expect(
-      screen.getByText('Nobody survived, so 50,000 P rolls over to the next quiz'),
-    ).toBeVisible();
+    expect(screen.getByText('Nobody survived. 50,000 P rolls over.')).toBeVisible();
   });
 
   it('promises no prize before settlement', async () => {

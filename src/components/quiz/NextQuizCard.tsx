@@ -15,13 +15,11 @@ export function NextQuizCard({ quiz }: NextQuizCardProps) {
       <Row gap="md">
         <IconTile name="calendar" />
         <Column isFlexible>
-          <Text variant="caption">{strings.next}</Text>
+          <Text variant="caption">{`${strings.next} · ${quiz.theme}`}</Text>
           <Text variant="bodyStrong">
             {`${formatWeekdayDate(quiz.startsAt)} · ${formatTime(quiz.startsAt)}`}
           </Text>
-          <Text variant="caption">
-            {`${quiz.theme} · ${strings.prize(formatPoints(quiz.prizePool))}`}
-          </Text>
+          <Text variant="caption">{strings.prize(formatPoints(quiz.prizePool))}</Text>
         </Column>
       </Row>
     </Card>

@@ -46,7 +46,7 @@ export function OptionList({
   }
 
   return (
-    <Column gap={isCompact ? 'sm' : 'md'}>
+    <Column gap={isCompact ? 'sm' : 'md'} role="list">
       {options.map((text, index) => {
         const [tone, note] = [getTone(index), getNote(index)];
         const verdict = tone === 'right' || tone === 'wrong' ? strings.optionVerdicts[tone] : null;

@@ -54,11 +54,11 @@ export function QuizLobby({ quiz, hasJoined, clockOffsetMs }: QuizLobbyProps) {
         </Card>
 
         <Card>
-          <Row>
-            <Column isFlexible>
+          <Row gap="xl" isWrapping>
+            <Column style={styles.stat}>
               <Stat label={prize} value={formatPoints(quiz.prizePool)} variant="figure" />
             </Column>
-            <Column isFlexible>
+            <Column style={styles.stat}>
               <Stat label={players} value={formatNumber(quiz.playerCount)} variant="figure" />
             </Column>
           </Row>
@@ -84,4 +84,5 @@ export function QuizLobby({ quiz, hasJoined, clockOffsetMs }: QuizLobbyProps) {
 
 const styles = StyleSheet.create({
   hero: { padding: spacing.xl, gap: spacing.lg },
+  stat: { flexGrow: 1 },
 });

@@ -28,3 +28,8 @@ export function mergeSnapshots(current: QuizSnapshot, incoming: QuizSnapshot): Q
 export function listQuizzes({ state }: QuizSnapshot): QuizSummary[] {
   return state.quiz ? [state.quiz, ...state.upcomingQuizzes] : state.upcomingQuizzes;
 }
+
+/** Negative once the snapshot's phase has ended. */
+export function getPhaseRemainingMs(snapshot: QuizSnapshot, phoneTimeMs: number): number {
+  return Date.parse(snapshot.state.phaseEndsAt) - (phoneTimeMs + snapshot.clockOffsetMs);
+}

@@ -5,7 +5,7 @@ import { fetchQuizToday } from '../../api/quiz';
 import { SECOND_MS } from '../../utils/time';
 import { useIsOnline } from '../useIsOnline';
 import { useRuntime } from '../useRuntime';
-import type { QuizSnapshot } from './quizSnapshot';
+import { getPhaseRemainingMs, type QuizSnapshot } from './quizSnapshot';
 import { storeQuizToday, useQuizSnapshot } from './useQuizSnapshot';
 import { useQuizSocket } from './useQuizSocket';
 
@@ -24,14 +24,11 @@ interface LiveQuiz {
   refresh(): Promise<unknown>;
 }
 
-function getOverdueMs({ state, clockOffsetMs }: QuizSnapshot, phoneTimeMs: number): number {
-  return phoneTimeMs + clockOffsetMs - Date.parse(state.phaseEndsAt);
-}
-
 function isPollDue(snapshot: QuizSnapshot, phoneTimeMs: number, isConnected: boolean): boolean {
   const { quiz } = snapshot.state;
   if (!isConnected && quiz?.phase === 'ended' && !quiz.result) return true;
-  if (getOverdueMs(snapshot, phoneTimeMs) >= (isConnected ? SOCKET_TIMEOUT_MS : 0)) return true;
+  const overdueMs = -getPhaseRemainingMs(snapshot, phoneTimeMs);
+  if (overdueMs >= (isConnected ? SOCKET_TIMEOUT_MS : 0)) return true;
   const ageMs = phoneTimeMs + snapshot.clockOffsetMs - Date.parse(snapshot.serverTime);
   return !isConnected && quiz?.phase === 'lobby' && ageMs >= LOBBY_POLL_INTERVAL_MS;
 }
@@ -48,7 +45,7 @@ export function useLiveQuiz(): LiveQuiz {
 
   const isOutdated = useSyncExternalStore(
     subscribeToChecks,
-    () => !!snapshot && getOverdueMs(snapshot, clock.now()) > MAX_OVERDUE_MS,
+    () => !!snapshot && getPhaseRemainingMs(snapshot, clock.now()) < -MAX_OVERDUE_MS,
   );
 
   const pollIfDue = useEffectEvent(() => {

@@ -6,7 +6,7 @@ import { fetchQuizToday, sendQuizAnswer, type QuizAnswer } from '../../api/quiz'
 import { SECOND_MS } from '../../utils/time';
 import { useRuntime } from '../useRuntime';
 import { useToast } from '../useToast';
-import type { QuizSnapshot } from './quizSnapshot';
+import { getPhaseRemainingMs, type QuizSnapshot } from './quizSnapshot';
 import { storeQuizEntry, storeQuizToday } from './useQuizSnapshot';
 
 const RETRY_INTERVAL_MS = 2 * SECOND_MS;
@@ -14,8 +14,8 @@ const RETRY_INTERVAL_MS = 2 * SECOND_MS;
 interface Submission {
   quizId: string;
   answer: QuizAnswer;
-  /** The end of the network grace, in phone time. */
-  deadlineMs: number;
+  /** The time from the tap until the end of the network grace. */
+  remainingMs: number;
 }
 
 export interface QuizAnswering {
@@ -31,13 +31,17 @@ export function useQuizAnswer(snapshot: QuizSnapshot | undefined): QuizAnswering
 
   useEffect(() => {
     if (!submission) return;
-    const { quizId, answer, deadlineMs } = submission;
+    const { quizId, answer, remainingMs } = submission;
+    let attemptCount = 0;
     const finishSubmission = () =>
       setSubmission((current) => (current === submission ? null : current));
 
     async function sendAttempt(): Promise<void> {
+      // The first attempt is always sent, because only the server decides what is late.
+      const isQuestionOpen = attemptCount === 0 || attemptCount * RETRY_INTERVAL_MS < remainingMs;
+      attemptCount += 1;
       try {
-        if (runtime.services.clock.now() < deadlineMs) {
+        if (isQuestionOpen) {
           storeQuizEntry(runtime, quizId, await sendQuizAnswer(runtime.api, quizId, answer));
         } else {
           // An earlier attempt may have arrived although its response was lost.
@@ -64,7 +68,7 @@ export function useQuizAnswer(snapshot: QuizSnapshot | undefined): QuizAnswering
     const newSubmission = {
       quizId: quiz.id,
       answer: { questionIndex: quiz.question.index, optionIndex },
-      deadlineMs: Date.parse(snapshot.state.phaseEndsAt) - snapshot.clockOffsetMs,
+      remainingMs: getPhaseRemainingMs(snapshot, runtime.services.clock.now()),
     };
     // Of two taps before the next render, the first is final.
     setSubmission((current) =>

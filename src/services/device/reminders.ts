@@ -1,10 +1,12 @@
 import * as Notifications from 'expo-notifications';
 
 import { createSerialQueue } from '../../utils/createSerialQueue';
+import type { NotificationTap } from '../notificationCenter';
 import type { Reminder, Reminders } from '../reminders';
 
 const CHANNEL_ID = 'quiz-reminder';
 const IDENTIFIER_PREFIX = 'quiz-reminder:';
+const TAP_DATA = { target: { type: 'quiz', id: null } } satisfies NotificationTap;
 
 async function cancelReminders(): Promise<void> {
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
@@ -17,7 +19,7 @@ async function cancelReminders(): Promise<void> {
 async function scheduleReminder({ deliverAtMs, title, body }: Reminder): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: `${IDENTIFIER_PREFIX}${deliverAtMs}`,
-    content: { title, body, sound: true, data: { target: { type: 'quiz', id: null } } },
+    content: { title, body, sound: true, data: TAP_DATA },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: deliverAtMs,

@@ -70,7 +70,7 @@ export const quiz = {
     finished: "Today's quiz has ended",
     shared: (points: string, count: number, formattedCount: string) =>
       count === 1 ? `One winner took all ${points}` : `${formattedCount} winners shared ${points}`,
-    rollsOver: (points: string) => `Nobody survived, so ${points} rolls over to the next quiz`,
+    rollsOver: (points: string) => `Nobody survived. ${points} rolls over.`,
     winners: 'Winners',
     prizeShare: 'Prize share',
     reviewTitle: "Today's answers",
