@@ -12,6 +12,7 @@ from dev.seed.notifications import seed_notifications
 from dev.seed.quiz import seed_quizzes
 from dev.seed.rewards import seed_rewards
 from dev.seed.support import seed_support
+from dev.seed.traffic import seed_traffic
 from dev.seed.transit import seed_transit
 from dev.seed.trips.history import seed_trips
 from dev.seed.users import seed_users
@@ -22,6 +23,7 @@ from gilmoa.users.models import User
 SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_transit,
     seed_trips,
+    seed_traffic,
     seed_invites,
     seed_support,
     seed_notifications,

@@ -9,7 +9,19 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Column, Double, Integer, MetaData, Table, Uuid, delete, func, select
+from sqlalchemy import (
+    ARRAY,
+    Column,
+    Double,
+    Integer,
+    MetaData,
+    Table,
+    Uuid,
+    bindparam,
+    delete,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.schema import CreateTable
@@ -41,13 +53,27 @@ STAGED_VISITS = Table(
     prefixes=["TEMPORARY"],
     postgresql_on_commit="DROP",
 )
+# One array parameter per column stages a whole trip in one statement.
+STAGE_STATEMENT = insert(STAGED_VISITS).from_select(
+    ["user_id", *CellVisit._fields],
+    select(
+        bindparam("driver_id", type_=Uuid),
+        *(
+            func.unnest(bindparam(name, type_=ARRAY(STAGED_VISITS.c[name].type)))
+            for name in CellVisit._fields
+        ),
+    ),
+)
 
 
 async def aggregate_traffic(context: AppContext, now: datetime) -> None:
-    today = get_seoul_date(now)
     async with context.session_factory.begin() as session:
-        if not await _claim_day(session, today):
-            return
+        await rebuild_traffic(session, today=get_seoul_date(now))
+
+
+async def rebuild_traffic(session: AsyncSession, *, today: date) -> None:
+    """Do nothing if the data was already rebuilt on `today`."""
+    if await _claim_day(session, today):
         await session.execute(CreateTable(STAGED_VISITS))
         await _stage_visits(session, window_end=get_seoul_day_start(today))
         await _replace_speeds(session)
@@ -86,8 +112,8 @@ async def _stage_trip(session: AsyncSession, *, trip_id: UUID, user_id: UUID) ->
     # A trip that was deleted after the job started has no batches.
     visits = await asyncio.to_thread(_list_visits, batches) if batches else []
     if visits:
-        rows = [{"user_id": user_id, **visit._asdict()} for visit in visits]
-        await session.execute(insert(STAGED_VISITS), rows)
+        arrays = {name: [getattr(visit, name) for visit in visits] for name in CellVisit._fields}
+        await session.execute(STAGE_STATEMENT, {"driver_id": user_id, **arrays})
 
 
 def _list_visits(batches: Sequence[TrackBatch]) -> list[CellVisit]:

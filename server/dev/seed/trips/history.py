@@ -56,13 +56,14 @@ class PlannedTrip:
 async def seed_trips(context: SeedContext) -> None:
     random = Random(RANDOM_SEED)
     today = get_seoul_date(context.now)
+    user_id = context.users.commuter.id
     for days_ago in range(DAY_COUNT, 0, -1):
         day = today - timedelta(days=days_ago)
         for trip in _plan_day(day, days_ago=days_ago, random=random):
-            await _upload_trip(context, trip, random)
+            await upload_planned_trip(context, trip, user_id=user_id, random=random)
         await write_snapshot_batch(context.session, day=day, after_user_id=UUID(int=0))
     for trip in _plan_recent_trips(context.now):
-        await _upload_trip(context, trip, random)
+        await upload_planned_trip(context, trip, user_id=user_id, random=random)
 
 
 def _plan_day(day: date, *, days_ago: int, random: Random) -> list[PlannedTrip]:
@@ -88,7 +89,9 @@ def _plan_recent_trips(now: datetime) -> Iterator[PlannedTrip]:
     yield PlannedTrip(COMMUTE_TO_YEOUIDO, now - timedelta(minutes=75), tuple(EVENT_CHOICES))
 
 
-async def _upload_trip(context: SeedContext, trip: PlannedTrip, random: Random) -> None:
+async def upload_planned_trip(
+    context: SeedContext, trip: PlannedTrip, *, user_id: UUID, random: Random
+) -> None:
     track_points = simulate_track_points(
         trip.route, start_at=trip.start_at, events=trip.events, random=random
     )
@@ -96,7 +99,7 @@ async def _upload_trip(context: SeedContext, trip: PlannedTrip, random: Random) 
         for track_point in track_points[len(track_points) // 2 :]:
             track_point.lat += GPS_FAULT_OFFSET_DEGREES
 
-    session, user_id, trip_id = context.session, context.users.commuter.id, uuid4()
+    session, trip_id = context.session, uuid4()
     now = track_points[-1].t + UPLOAD_DELAY
     batch_starts = range(0, len(track_points), MAX_BATCH_POINT_COUNT)
     for batch_index, start in enumerate(batch_starts):
