@@ -20,12 +20,20 @@ interface ScoreCardProps extends DaySelection {
 
 export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreCardProps) {
   const strings = useLocale().report;
-  const { formatScore } = useFormatter();
+  const { formatScore, formatWeekdayDate } = useFormatter();
   const score = report.current[scoreName];
+  const selectedDay = report.days.find((day) => day.date === selection.selectedDate);
 
   return (
     <Card style={[styles.card, isCompact && styles.compact]}>
-      <Text variant="caption">{strings[scoreName]}</Text>
+      <Row justify="space-between">
+        <Text variant="caption">{strings[scoreName]}</Text>
+        {selectedDay && !isCompact && (
+          <Text variant="captionStrong">
+            {formatWeekdayDate(selectedDay.date)} · {formatScore(selectedDay[scoreName])}
+          </Text>
+        )}
+      </Row>
       <Row gap="xs" align="baseline">
         <Text variant="figure">{formatScore(score)}</Text>
         <ChangeLabel
