@@ -11,6 +11,7 @@ interface PermissionFlow {
   /** Shows the step's system prompt or opens Settings; leaves the screen when `complete`. */
   performStep(step: PermissionStep): void;
   requestNotifications(): void;
+  openSettings(): void;
   leaveFlow(): void;
   isRequesting: boolean;
 }
@@ -56,6 +57,7 @@ export function usePermissionFlow(): PermissionFlow {
   return {
     performStep,
     requestNotifications: () => runRequest(permissions.requestNotifications),
+    openSettings: () => runRequest(permissions.openSettings),
     leaveFlow,
     isRequesting,
   };

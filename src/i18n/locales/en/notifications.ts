@@ -22,13 +22,10 @@ export const notifications = {
     deniedMessage: "You won't get alerts or the quiz reminder. Messages still reach your inbox.",
     allow: 'Allow notifications',
     openSystemSettings: 'Open Settings',
-    optionalTitle: 'Choose what else you get',
     eventNews: 'Event and benefit news',
     eventNewsHint: 'Promotions. Never from 9 PM to 8 AM.',
     eventNewsEnabled: (date: string) => `You agreed to event news on ${date}.`,
     eventNewsDisabled: (date: string) => `You turned off event news on ${date}.`,
-    quizReminder: 'Quiz reminder',
-    quizReminderHint: 'At 12:25, five minutes before the quiz.',
     deliveryNote:
       'While Gilmoa is closed, messages arrive after your next trip or when you open the app. The quiz reminder does not need the app to be open.',
   },

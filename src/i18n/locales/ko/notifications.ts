@@ -24,13 +24,10 @@ export const notifications: Locale['notifications'] = {
     deniedMessage: '퀴즈 알림을 포함해 알림이 울리지 않아요. 소식은 알림함에서 볼 수 있어요.',
     allow: '알림 허용하기',
     openSystemSettings: '설정 열기',
-    optionalTitle: '더 받을 알림',
     eventNews: '이벤트·혜택 소식',
     eventNewsHint: '광고성 정보예요. 밤 9시부터 아침 8시까지는 보내지 않아요.',
     eventNewsEnabled: (date) => `${date} 이벤트·혜택 소식 수신에 동의했어요.`,
     eventNewsDisabled: (date) => `${date} 이벤트·혜택 소식 수신을 해제했어요.`,
-    quizReminder: '퀴즈 시작 알림',
-    quizReminderHint: '퀴즈 5분 전인 12:25에 알려 드려요.',
     deliveryNote:
       '앱이 닫혀 있을 때 온 소식은 다음 이동이 끝나거나 앱을 열 때 도착해요. 퀴즈 시작 알림은 앱을 열지 않아도 울려요.',
   },

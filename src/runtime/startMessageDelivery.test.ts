@@ -1,0 +1,85 @@
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { FRESH_INSTALL_PERMISSIONS, GRANTED_PERMISSIONS } from '../../dev/fakes/permissions';
+import { createDefaultApiServer } from '../../test/apiServer';
+import { TEST_CREDENTIALS } from '../../test/apiServer/routes/auth';
+import { addNotificationRoutes, buildMessage } from '../../test/apiServer/routes/notifications';
+import { createEmitter } from '../utils/createEmitter';
+import { createRuntime } from './createRuntime';
+import { startMessageDelivery } from './startMessageDelivery';
+
+/** Starts the app without React, with one unread message on the server. */
+async function startHeadless(permissions = GRANTED_PERMISSIONS) {
+  const server = createDefaultApiServer();
+  addNotificationRoutes(server, [buildMessage()]);
+  const services = createFakeServices({ now: Date.now }, server.transport);
+  await services.permissions.update(permissions);
+  await services.tokenStore.write(TEST_CREDENTIALS);
+  const runtime = createRuntime(services);
+  const uploads = createEmitter();
+  startMessageDelivery({ ...runtime, tracker: { subscribeToUploads: uploads.subscribe } });
+  return {
+    server,
+    runtime,
+    listShownIds: () => services.notificationCenter.getShownMessages().map(({ id }) => id),
+    async finishUpload() {
+      uploads.emit();
+      await jest.advanceTimersByTimeAsync(0);
+    },
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('shows a missed message after an upload', async () => {
+  const { finishUpload, listShownIds } = await startHeadless();
+
+  await finishUpload();
+
+  expect(listShownIds()).toEqual(['message-1']);
+});
+
+it('shows a message once across uploads', async () => {
+  const { finishUpload, listShownIds } = await startHeadless();
+
+  await Promise.all([finishUpload(), finishUpload()]);
+
+  expect(listShownIds()).toEqual(['message-1']);
+});
+
+it('does not repeat a message after a restart', async () => {
+  await (await startHeadless()).finishUpload();
+  const { finishUpload, listShownIds } = await startHeadless();
+
+  await finishUpload();
+
+  expect(listShownIds()).toEqual([]);
+});
+
+it('shows nothing without the notification permission', async () => {
+  const { finishUpload, listShownIds } = await startHeadless(FRESH_INSTALL_PERMISSIONS);
+
+  await finishUpload();
+
+  expect(listShownIds()).toEqual([]);
+});
+
+it('drops a response that arrives after a sign-out', async () => {
+  const { server, runtime, finishUpload, listShownIds } = await startHeadless();
+  server.handle('get', '/notifications/alerts', async () => {
+    await runtime.session.signOut();
+    return { items: [buildMessage()] };
+  });
+
+  await finishUpload();
+
+  expect(listShownIds()).toEqual([]);
+});
+
+it('dismisses shown messages at sign-out', async () => {
+  const { runtime, finishUpload, listShownIds } = await startHeadless();
+  await finishUpload();
+
+  await runtime.session.signOut();
+
+  expect(listShownIds()).toEqual([]);
+});
