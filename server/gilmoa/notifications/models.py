@@ -46,6 +46,8 @@ class Notification(Base):
             postgresql_where=text("user_id IS NULL"),
         ),
         Index(None, "user_id", "created_at", "id"),
+        # For the retention job. With a B-tree, the planner reads all users' rows to sort an inbox.
+        Index("ix_notifications_age", "created_at", postgresql_using="brin"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -62,7 +64,7 @@ class Notification(Base):
     target_type: Mapped[TargetType]
     target_id: Mapped[UUID | None]
     idempotency_key: Mapped[str]
-    created_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime]
 
 
 class NotificationRead(Base):

@@ -280,7 +280,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
-        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+        "ix_notifications_age",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_using="brin",
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -895,7 +899,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("user_id IS NULL"),
     )
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index("ix_notifications_age", table_name="notifications", postgresql_using="brin")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_invitations_inviter_id_created_at_id"), table_name="invitations")
