@@ -4,11 +4,10 @@ import { expect, test } from './support/fixtures';
 const CODE_PATTERN = /^\d{4}( \d{4}){3}$/;
 
 test.beforeEach(async ({ phone, api }) => {
+  const { token } = await (await api.post(`/dev/sessions/${TEST_LOGINS.emptyAccount}`)).json();
+  const headers = { Authorization: `Bearer ${token}` };
+  await api.post('/dev/points', { headers, data: { amount: 5000 } });
   await phone.openSignedIn('/rewards', { phone: TEST_LOGINS.emptyAccount });
-  await api.post('/dev/points', { headers: phone.authorization, data: { amount: 5000 } });
-  // The stored balance of 0 P counts as fresh for a moment, so the app starts without its cache.
-  await phone.page.addInitScript(() => localStorage.removeItem('gilmoa.queries'));
-  await phone.open('/rewards');
   await expect(phone.page.getByLabel('Your points 5,000 P')).toBeVisible();
 });
 
@@ -47,6 +46,29 @@ test('a redemption whose response is lost is charged once', async ({ page, phone
   await expect(phone.getText(CODE_PATTERN)).toBeVisible();
   await phone.pressButton('Done');
   await expect(page.getByLabel('Your points 3,500 P')).toBeVisible();
+});
+
+test('an issued code is readable after a restart without the server', async ({
+  page,
+  phone,
+  apiUrl,
+}) => {
+  await phone.pressButton(/^Iced americano/);
+  await phone.pressButton('Redeem for 3,000 P');
+  const code = await phone.getText(CODE_PATTERN).innerText();
+  await page.waitForFunction(
+    (digits) => localStorage.getItem('gilmoa.queries')?.includes(digits),
+    code.replaceAll(' ', ''),
+  );
+
+  await page.route(
+    (url) => url.origin === apiUrl && !url.pathname.startsWith('/dev/'),
+    (route) => route.abort(),
+  );
+  await phone.open('/coupons');
+  await phone.pressButton(/^Iced americano, Ready to use/);
+
+  await expect(phone.getText(code)).toBeVisible();
 });
 
 test('a coupon that gets no code is refunded after 24 hours', async ({ page, phone }) => {

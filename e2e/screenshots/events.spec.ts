@@ -2,8 +2,12 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 test('events', async ({ page, phone, strings: { common, events } }) => {
-  await phone.openSignedIn('/events');
-  await expect(phone.getText('Transit week')).toBeVisible();
+  await phone.openSignedIn('/');
+  await phone.getText('Smooth driver').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'events-banners');
+
+  await phone.pressButton(events.seeAll);
+  await expect(phone.getText('Weekend explorer')).toBeVisible();
   await captureScreen(page, 'events', { isFullHeight: true });
 
   for (const [title, name] of [

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createDefaultApiServer, Refusal } from '../../test/apiServer';
 import { buildEvent } from '../../test/apiServer/routes/events';
-import { renderApp } from '../../test/renderApp';
+import { advanceTime, renderApp } from '../../test/renderApp';
 
 function renderEvent(url, overrides = {}) {
   const server = createDefaultApiServer();
@@ -24,6 +24,22 @@ it.each([
   await renderEvent('/events', overrides);
 
   expect(await screen.findByText(expectedCaption)).toBeVisible();
+});
+
+it('opens an event from its banner on Home', async () => {
+  const { getPathname } = await renderEvent('/');
+
+  await userEvent.press(await screen.findByRole('button', { name: /^Transit week/ }));
+
+  expect(getPathname()).toBe('/events/event-1');
+});
+
+it('shows no Events section on Home when every event has ended', async () => {
+  await renderEvent('/', { status: 'ended' });
+
+  await advanceTime(1_000);
+
+  expect(screen.queryByText('Events')).toBeNull();
 });
 
 it('disables claiming before the goal is reached', async () => {
