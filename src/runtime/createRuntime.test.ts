@@ -32,6 +32,14 @@ it('restores persisted queries after a restart', async () => {
   expect(queryClient.getQueryData(['coupons'])).toEqual(['A1']);
 });
 
+it('marks a restored query as stale, however recent it is', async () => {
+  await startWithCachedCoupons();
+
+  const { queryClient } = await startRuntime();
+
+  expect(queryClient.getQueryState(['coupons']).isInvalidated).toBe(true);
+});
+
 it('restores no query after a sign-out', async () => {
   await (await startWithCachedCoupons()).session.signOut();
 

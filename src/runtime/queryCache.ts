@@ -44,6 +44,8 @@ export async function restoreQueryCache(queryClient: QueryClient): Promise<void>
       maxAge: Infinity,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     });
+    // Saving is throttled, so even a recent copy can predate the last change of the balance.
+    await queryClient.invalidateQueries({ refetchType: 'none' });
   } finally {
     persistQueryClientSubscribe({
       ...options,
