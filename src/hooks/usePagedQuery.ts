@@ -14,10 +14,11 @@ export type PagedQuery<PageData> = UseInfiniteQueryResult<InfiniteData<PageData>
 export function usePagedQuery<PageData extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<PageData>,
-  { isPersisted = true } = {},
+  { isPersisted = true, ...options }: { isPersisted?: boolean; staleTime?: number } = {},
 ): PagedQuery<PageData> {
   return useInfiniteQuery({
     ...(isPersisted && PERSISTED_QUERY),
+    ...options,
     queryKey,
     // The first cursor is null rather than undefined, which JSON cannot store.
     initialPageParam: null as string | null,
