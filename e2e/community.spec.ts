@@ -32,7 +32,7 @@ test('a photo draft survives a failure and a restart, then publishes', async ({ 
   await phone.pressButton('Camera');
   await phone.setOnline(false);
   await phone.pressButton(/^Publish/);
-  await expect(phone.getText(/^Not posted, but your draft is safe/)).toBeVisible();
+  await expect(phone.getText(/Not posted, but your draft is safe/)).toBeVisible();
   await phone.setOnline(true);
   await page.reload();
 
@@ -55,6 +55,7 @@ test('a like and a comment show in the feed', async ({ page, phone }) => {
   await page.getByRole('textbox', { name: 'Comment' }).fill('Beautiful!');
   await phone.pressButton('Send comment');
   await expect(phone.getText('Comment added · +2 P')).toBeVisible();
+  await expect(phone.getText('Beautiful!')).toBeInViewport({ ratio: 1 });
   await phone.pressButton('Back');
 
   await expect(page.getByRole('button', { name: 'Unlike, 7 likes' })).toBeVisible();

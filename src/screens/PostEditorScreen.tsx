@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MAX_POST_LENGTH } from '../api/community';
 import { PhotoAttachments } from '../components/community/PhotoAttachments';
@@ -16,6 +17,7 @@ import {
 import { usePostEditor } from '../hooks/community/usePostEditor';
 import { useTopicOptions } from '../hooks/community/useTopicOptions';
 import { useLocale } from '../hooks/useLocale';
+import { spacing } from '../theme';
 
 export function PostEditorScreen() {
   const { community } = useLocale();
@@ -43,7 +45,7 @@ export function PostEditorScreen() {
       }
       footer={<PublishFooter editor={editor} />}
     >
-      <ScrollContent>
+      <ScrollContent style={styles.content}>
         <Column>
           <Text variant="captionStrong" color="onSurfaceVariant">
             {community.topic}
@@ -85,3 +87,7 @@ export function PostEditorScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+});

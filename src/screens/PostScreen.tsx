@@ -27,8 +27,9 @@ export function PostScreen() {
   const listRef = useRef<FlatList<Comment>>(null);
   const isAwaitingOwnComment = useRef(false);
 
-  function scrollToOwnComment(): void {
-    if (isAwaitingOwnComment.current) listRef.current?.scrollToEnd();
+  function scrollToOwnComment(_width: number, contentHeight: number): void {
+    // scrollToEnd would fall short, because the new row has not been measured yet.
+    if (isAwaitingOwnComment.current) listRef.current?.scrollToOffset({ offset: contentHeight });
     isAwaitingOwnComment.current = false;
   }
 

@@ -36,6 +36,7 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
         <TextInput
           ref={inputRef}
           multiline
+          numberOfLines={composer.body === '' ? 1 : undefined}
           aria-label={text.label}
           placeholder={labelWithPoints(text.placeholder, nextPoints)}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -46,7 +47,6 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
           onChangeText={composer.setBody}
           style={[
             styles.input,
-            composer.body === '' && styles.emptyInput,
             {
               color: colors.onSurface,
               backgroundColor: colors.surface,
@@ -77,17 +77,17 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
 
 const styles = StyleSheet.create({
   input: {
-    ...typography.body,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
     flex: 1,
     minHeight: sizes.touchTarget,
-    maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINE_COUNT + spacing.xl,
+    maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINE_COUNT,
     paddingHorizontal: spacing.lg,
-    paddingVertical: (sizes.touchTarget - typography.body.lineHeight) / 2 - sizes.border,
+    paddingVertical: spacing.md,
     borderRadius: radius.xl,
     borderWidth: sizes.border,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  emptyInput: { height: sizes.touchTarget },
   spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
 });

@@ -15,7 +15,7 @@ interface CommentListProps {
   post: Post;
   header: ReactNode;
   listRef: RefObject<FlatList<Comment> | null>;
-  onContentSizeChange: () => void;
+  onContentSizeChange: (width: number, height: number) => void;
   onRefreshPost: () => Promise<unknown>;
   onMenuPress: (content: Content) => void;
 }

@@ -39,7 +39,7 @@ export function useCommentComposer(postId: string, onSent: () => void): CommentC
       // The field stays editable while the request runs, and what was typed since must be kept.
       if (store.get(commentDraftsAtom)[postId]?.id === comment.id) saveDraft(EMPTY_DRAFT);
       onSent();
-      void announcePublished(community.comments.published, comment);
+      announcePublished(community.comments.published, comment);
     },
   });
 

@@ -62,6 +62,7 @@ export function useComments(postId: string): PagedQuery<Page<Comment>> {
   const { api } = useRuntime();
   return usePagedQuery(getCommentsKey(postId), (cursor) => fetchComments(api, postId, cursor), {
     isPersisted: false,
+    staleTime: 0,
   });
 }
 

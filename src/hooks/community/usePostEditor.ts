@@ -50,7 +50,7 @@ export function usePostEditor(): PostEditor {
       if (store.get(postDraftAtom).id === post.id) setDraft(EMPTY_POST_DRAFT);
       const feedTopic = feedView.topic === post.topic ? post.topic : 'all';
       setFeedView({ topic: feedTopic, publishedPostId: post.id });
-      void announcePublished(community.editor.published, post);
+      announcePublished(community.editor.published, post);
     },
   });
 

@@ -7,7 +7,7 @@ export const community = {
     allTopics: 'All',
     write: 'Post',
     emptyTitle: 'No posts here yet',
-    emptyMessage: 'Be the first to share a tip or a story from the road.',
+    emptyMessage: 'Be the first to share a tip or a story.',
   },
   post: {
     title: 'Post',
@@ -61,7 +61,7 @@ export const community = {
     publish: 'Publish',
     uploading: (percent: number) => `Uploading ${percent}%`,
     published: 'Posted',
-    failed: (reason: string) => `Not posted, but your draft is safe. ${reason}`,
+    failed: (reason: string) => `${reason}\nNot posted, but your draft is safe.`,
     discard: 'Discard',
     discardDraft: 'Discard draft',
     discardTitle: 'Discard this draft?',

@@ -58,7 +58,7 @@ export const community: Locale['community'] = {
     publish: '올리기',
     uploading: (percent) => `올리는 중 ${percent}%`,
     published: '글을 올렸어요',
-    failed: (reason) => `글을 올리지 못했지만 내용은 그대로 있어요. ${reason}`,
+    failed: (reason) => `${reason}\n글을 올리지 못했지만 내용은 그대로 있어요.`,
     discard: '지우기',
     discardDraft: '작성 중인 글 지우기',
     discardTitle: '작성 중인 글을 지울까요?',
