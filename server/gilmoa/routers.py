@@ -19,6 +19,8 @@ from gilmoa.trips.router import router as trips_router
 from gilmoa.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
+    # Routes are matched in order, and quiz answers are the highest request rate.
+    quiz_router,
     accounts_router,
     auth_router,
     community_router,
@@ -31,7 +33,6 @@ ROUTERS: list[APIRouter] = [
     ledger_router,
     reports_router,
     rewards_router,
-    quiz_router,
     trips_router,
     users_router,
 ]

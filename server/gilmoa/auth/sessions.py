@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ScalarSelect, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.auth.models import UserSession
@@ -16,6 +16,16 @@ TOKEN_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # Limits the write of `last_used_at` to one request a day.
 SESSION_TOUCH_INTERVAL = timedelta(days=1)
+
+# Authenticates within another statement, which binds `session_id` and `now`. Null if signed out.
+SESSION_USER_ID = (
+    select(UserSession.user_id)
+    .where(
+        UserSession.id == bindparam("session_id"),
+        UserSession.last_used_at + SESSION_IDLE_TIMEOUT >= bindparam("now"),
+    )
+    .scalar_subquery()
+)
 
 
 def encode_token(session_id: UUID, *, settings: Settings) -> str:
@@ -53,15 +63,6 @@ async def authenticate_session(session: AsyncSession, *, session_id: UUID, now: 
             update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
         )
     return user
-
-
-def select_session_user_id(*, session_id: UUID, now: datetime) -> ScalarSelect[UUID]:
-    """Return a subquery that authenticates within another statement; null if not signed in."""
-    return (
-        select(UserSession.user_id)
-        .where(UserSession.id == session_id, UserSession.last_used_at >= now - SESSION_IDLE_TIMEOUT)
-        .scalar_subquery()
-    )
 
 
 async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:

@@ -3,10 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Integer, ScalarSelect, cast, func, select, update
+from sqlalchemy import Boolean, Integer, bindparam, cast, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+from gilmoa.auth.sessions import SESSION_USER_ID
 from gilmoa.clock import get_seoul_date
 from gilmoa.quiz.errors import (
     AnswerTooLateError,
@@ -19,6 +20,31 @@ from gilmoa.quiz.models import Quiz, QuizEntry, QuizQuestion
 from gilmoa.quiz.scheduling import get_quiz
 from gilmoa.quiz.schemas import QuizAnswerRequest
 from gilmoa.quiz.timeline import get_entry_close_time, get_open_time, get_phase
+
+# Built once, because building it costs as much CPU as executing it. Of two concurrent answers,
+# the second waits for the row lock and then fails the condition on `answers`.
+APPEND_ANSWER = (
+    update(QuizEntry)
+    .where(
+        bindparam("is_open", type_=Boolean),
+        QuizEntry.quiz_id == bindparam("answered_quiz_id"),
+        QuizQuestion.quiz_id == QuizEntry.quiz_id,
+        QuizQuestion.index == bindparam("question_index"),
+        QuizEntry.survived_to == QuizQuestion.index,
+        func.cardinality(QuizEntry.answers) == QuizQuestion.index,
+        Quiz.id == QuizEntry.quiz_id,
+        Quiz.date == bindparam("today"),
+        Quiz.settled_at.is_(None),
+    )
+    .values(
+        answers=func.array_append(QuizEntry.answers, bindparam("option_index", type_=Integer)),
+        survived_to=QuizEntry.survived_to
+        + cast(QuizQuestion.answer == bindparam("option_index", type_=Integer), Integer),
+    )
+    .returning(QuizEntry.answers)
+)
+APPEND_FOR_USER = APPEND_ANSWER.where(QuizEntry.user_id == bindparam("player_id"))
+APPEND_FOR_SESSION = APPEND_ANSWER.where(QuizEntry.user_id == SESSION_USER_ID)
 
 
 async def find_answers(session: AsyncSession, *, quiz_id: UUID, user_id: UUID) -> list[int] | None:
@@ -48,42 +74,33 @@ async def join_quiz(
 
 
 async def append_answer(
-    session: AsyncSession,
+    session: AsyncSession, answer: QuizAnswerRequest, *, quiz_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    """Store a remaining player's first answer to the open question, and ignore any other."""
+    parameters = _build_append_parameters(answer, quiz_id=quiz_id, now=now)
+    connection = await session.connection()
+    await connection.execute(APPEND_FOR_USER, parameters | {"player_id": user_id})
+
+
+async def append_session_answer(
+    engine: AsyncEngine,
     answer: QuizAnswerRequest,
     *,
     quiz_id: UUID,
-    user_id: UUID | ScalarSelect[UUID],
+    session_id: UUID,
     now: datetime,
 ) -> list[int] | None:
-    """Store a remaining player's first answer to the open question, in one statement.
+    """Authenticate, append and commit in one round trip.
 
-    Return all of the player's answers, or None if nothing was stored. Of two concurrent calls,
-    the second waits for the row lock and then fails the condition on `answers`.
+    Return all of the player's answers, or None if nothing was stored.
     """
-    phase = get_phase(now)
-    if not phase.is_question_open(answer.question_index):
-        return None
-    is_right = QuizQuestion.answer == answer.option_index
-    return await session.scalar(
-        update(QuizEntry)
-        .where(
-            QuizEntry.quiz_id == quiz_id,
-            QuizEntry.user_id == user_id,
-            QuizEntry.survived_to == answer.question_index,
-            func.cardinality(QuizEntry.answers) == answer.question_index,
-            QuizQuestion.quiz_id == QuizEntry.quiz_id,
-            QuizQuestion.index == answer.question_index,
-            Quiz.id == QuizEntry.quiz_id,
-            Quiz.date == phase.quiz_date,
-            Quiz.settled_at.is_(None),
+    parameters = _build_append_parameters(answer, quiz_id=quiz_id, now=now)
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        answers: list[int] | None = await connection.scalar(
+            APPEND_FOR_SESSION, parameters | {"session_id": session_id, "now": now}
         )
-        .values(
-            answers=func.array_append(QuizEntry.answers, answer.option_index),
-            survived_to=QuizEntry.survived_to + cast(is_right, Integer),
-        )
-        .returning(QuizEntry.answers)
-        .execution_options(synchronize_session=False)
-    )
+    return answers
 
 
 async def submit_answer(
@@ -106,3 +123,16 @@ async def submit_answer(
     # Every earlier question is revealed by now, so the reason discloses nothing.
     earlier_answers = [question.answer for question in quiz.questions[: answer.question_index]]
     raise AnswerTooLateError if answers == earlier_answers else EliminatedError
+
+
+def _build_append_parameters(
+    answer: QuizAnswerRequest, *, quiz_id: UUID, now: datetime
+) -> dict[str, object]:
+    phase = get_phase(now)
+    return {
+        "answered_quiz_id": quiz_id,
+        "question_index": answer.question_index,
+        "option_index": answer.option_index,
+        "today": phase.quiz_date,
+        "is_open": phase.is_question_open(answer.question_index),
+    }

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, WebSocket
 
 from gilmoa.auth.dependencies import CurrentUser, SessionId
-from gilmoa.auth.sessions import authenticate_session, select_session_user_id
+from gilmoa.auth.sessions import authenticate_session
 from gilmoa.auth.sockets import serve_authenticated_socket
 from gilmoa.dependencies import Context, Now, PathId, Transaction
 from gilmoa.quiz import entries
@@ -37,22 +37,21 @@ async def join_quiz(
 
 @router.post("/{id}/answer")
 async def answer_quiz_question(
-    now: Now,
     quiz_id: PathId,
     body: QuizAnswerRequest,
     session_id: SessionId,
     runtime: Runtime,
     context: Context,
 ) -> QuizEntryResponse:
-    # No dependency waits for a connection, so `now` is the arrival time. The transaction is
-    # opened here because it has to commit while the answer is still tracked.
+    # No dependency waits for a connection, so this is the arrival time.
+    now = context.dependencies.clock.now()
     with runtime.barrier.track_answer(now):
-        async with context.session_factory.begin() as session:
-            user_id = select_session_user_id(session_id=session_id, now=now)
-            answers = await entries.append_answer(
-                session, body, quiz_id=quiz_id, user_id=user_id, now=now
-            )
-            if answers is None:
+        answers = await entries.append_session_answer(
+            context.engine, body, quiz_id=quiz_id, session_id=session_id, now=now
+        )
+        if answers is None:
+            # Not the Transaction dependency: it must commit while the answer is still tracked.
+            async with context.session_factory.begin() as session:
                 user = await authenticate_session(session, session_id=session_id, now=now)
                 answers = await entries.submit_answer(
                     session, body, quiz_id=quiz_id, user_id=user.id, now=now

@@ -137,3 +137,20 @@ async def test_answer_out_of_range_is_invalid(quiz, account, question_index, opt
     quiz.set_elapsed(1)
 
     assert (await quiz.answer(account, question_index, option_index)).status_code == 422
+
+
+async def test_answer_of_a_signed_out_player_is_refused(quiz, account):
+    await quiz.join(account)
+    await account.client.delete("/auth/session")
+    quiz.set_elapsed(1)
+
+    assert (await quiz.answer(account, 0)).status_code == 401
+
+
+async def test_answer_leaves_its_pooled_connection_transactional(quiz, account, context):
+    await quiz.join(account)
+    await quiz.answer_correctly([account], question_count=1)
+
+    async with context.engine.connect() as connection:
+        raw_connection = await connection.get_raw_connection()
+        assert raw_connection.driver_connection.autocommit is False
