@@ -38,7 +38,8 @@ it.each([
   ['supportTicket', '/support/subject-1'],
   ['typeOfNewerServer', '/inbox'],
 ])('opens an existing screen for the target %s', async (type, expectedPathname) => {
-  const { services, getPathname } = await renderApp('/');
+  const { server, services, getPathname } = await renderApp('/');
+  server.refuse('get', '/support/{id}');
 
   act(() =>
     services.notificationCenter.tapMessage(buildMessage({ target: { type, id: 'subject-1' } })),

@@ -8,7 +8,7 @@ export const invite = {
   share: 'Share invite',
   shareMessage: (code: string, points: string, link: string) =>
     `Gilmoa turns every drive and ride into points. Sign up with my invite code ${code} and we both get ${points}.\n${link}`,
-  rule: 'The bonus is for phone numbers that are new to Gilmoa.',
+  rule: 'Only for numbers that are new to Gilmoa.',
   friendsTitle: 'Friends who joined',
   friendSummary: (count: number, points: string) =>
     `${count} ${count === 1 ? 'friend' : 'friends'} · ${points}`,

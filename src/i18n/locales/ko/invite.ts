@@ -10,7 +10,7 @@ export const invite: Locale['invite'] = {
   share: '초대장 보내기',
   shareMessage: (code, points, link) =>
     `운전도 대중교통도 포인트가 되는 길모아! 가입할 때 초대 코드를 입력하면 둘 다 ${points}를 받아요.\n초대 코드: ${code}\n${link}`,
-  rule: '길모아에 처음 가입하는 번호만 보너스를 받을 수 있어요.',
+  rule: '처음 가입하는 번호에만 지급돼요.',
   friendsTitle: '가입한 친구',
   friendSummary: (count, points) => `${count}명 · ${points}`,
   joinedOn: (date) => `${date} 가입`,

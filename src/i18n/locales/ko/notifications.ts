@@ -21,7 +21,7 @@ export const notifications: Locale['notifications'] = {
     allowedTitle: '알림이 켜져 있어요',
     allowedMessage: '쿠폰, 상금, 댓글, 문의 답변 소식을 알려 드려요.',
     deniedTitle: '알림이 꺼져 있어요',
-    deniedMessage: '퀴즈 알림을 포함해 알림이 울리지 않아요. 소식은 알림함에서 볼 수 있어요.',
+    deniedMessage: '퀴즈 알림도 울리지 않아요. 새 소식은 알림함에서 확인해 주세요.',
     allow: '알림 허용하기',
     openSystemSettings: '설정 열기',
     eventNews: '이벤트·혜택 소식',
