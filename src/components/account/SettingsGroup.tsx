@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useAtom } from 'jotai';
 
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useTrackerSnapshot } from '../../hooks/tracking/useTrackerSnapshot';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -17,9 +18,7 @@ export function SettingsGroup() {
   const [theme, setTheme] = useAtom(themePreferenceAtom);
   const [language, setLanguage] = useAtom(languagePreferenceAtom);
   const isPaused = useTrackerSnapshot((snapshot) => snapshot.isPaused);
-  const canNotify = useTrackerSnapshot(
-    (snapshot) => snapshot.permissions?.notifications.status === 'granted',
-  );
+  const canNotify = useNotificationPermission()?.status === 'granted';
   return (
     <ListGroup>
       <SwitchRow

@@ -1,7 +1,7 @@
 import { useAtom } from 'jotai';
 
 import { usePermissionFlow } from '../../hooks/permissions/usePermissionFlow';
-import { useTrackerSnapshot } from '../../hooks/tracking/useTrackerSnapshot';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useLocale } from '../../hooks/useLocale';
 import { quizReminderEnabledAtom } from '../../state/quiz';
 import { ListGroup, SwitchRow } from '../ui';
@@ -9,7 +9,7 @@ import { ListGroup, SwitchRow } from '../ui';
 export function QuizReminderRow() {
   const { reminder: strings } = useLocale().quiz;
   const [isSwitchedOn, setIsSwitchedOn] = useAtom(quizReminderEnabledAtom);
-  const permission = useTrackerSnapshot((snapshot) => snapshot.permissions?.notifications);
+  const permission = useNotificationPermission();
   const { requestNotifications } = usePermissionFlow();
   const isAllowed = permission?.status === 'granted';
   const isBlocked = !isAllowed && permission?.canAskAgain === false;

@@ -48,6 +48,6 @@ export function useSetEventNews(): UseMutationResult<NotificationPreferences, Er
         preferences.isEventNewsEnabled ? eventNewsEnabled(date) : eventNewsDisabled(date),
       );
     },
-    onError: showError,
+    onError: (error) => showError(error),
   });
 }

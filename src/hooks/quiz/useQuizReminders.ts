@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { quizReminderEnabledAtom } from '../../state/quiz';
 import { MINUTE_MS } from '../../utils/time';
-import { useTrackerSnapshot } from '../tracking/useTrackerSnapshot';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { useLocale } from '../useLocale';
 import { useRuntime } from '../useRuntime';
 import { listQuizzes, type QuizSnapshot } from './quizSnapshot';
@@ -28,7 +28,7 @@ export function useQuizReminders(): void {
   const { clock, reminders } = runtime.services;
   const { reminder: strings } = useLocale().quiz;
   const isSwitchedOn = useAtomValue(quizReminderEnabledAtom);
-  const permission = useTrackerSnapshot((snapshot) => snapshot.permissions?.notifications.status);
+  const permission = useNotificationPermission()?.status;
   const { data: reminderTimes } = useQuery({
     ...getQuizQueryOptions(runtime),
     select: selectReminderTimes,
