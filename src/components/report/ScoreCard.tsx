@@ -28,7 +28,7 @@ export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreC
     <Card style={[styles.card, isCompact && styles.compact]}>
       <Row justify="space-between">
         <Text variant="caption">{strings[scoreName]}</Text>
-        {selectedDay && !isCompact && (
+        {selectedDay && selectedDay[scoreName] !== null && !isCompact && (
           <Text variant="captionStrong">
             {formatWeekdayDate(selectedDay.date)} · {formatScore(selectedDay[scoreName])}
           </Text>
