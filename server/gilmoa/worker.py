@@ -3,6 +3,7 @@
 import asyncio
 import signal
 from collections.abc import Sequence
+from contextlib import suppress
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -12,11 +13,17 @@ from gilmoa.jobs import JOBS, Job, run_job
 from gilmoa.production import prepare_production_process
 
 
+async def run_scheduled_job(context: AppContext, job: Job) -> None:
+    # Shutdown cancels a running job. Its transaction rolls back and the next start repeats it.
+    with suppress(asyncio.CancelledError):
+        await run_job(context, job)
+
+
 def create_scheduler(context: AppContext, jobs: Sequence[Job]) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
         scheduler.add_job(
-            run_job,
+            run_scheduled_job,
             "interval",
             args=(context, job),
             name=job.function.__name__,
