@@ -60,3 +60,14 @@ it('cancels the reminders at sign-out', async () => {
 
   expect(getReminders()).toEqual([]);
 });
+
+it('opens the quiz when a reminder is tapped', async () => {
+  const { services, getPathname } = await launchApp();
+
+  await act(async () =>
+    services.notificationCenter.tapMessage({ target: { type: 'quiz', id: null } }),
+  );
+  await advanceTime(1);
+
+  expect(getPathname()).toBe('/quiz');
+});

@@ -40,6 +40,12 @@ it('schedules a reminder for its date on the reminder channel', async () => {
   ]);
 });
 
+it('makes the quiz the target of a tap', async () => {
+  await createDeviceReminders().replaceAll([MONDAY_REMINDER], 'Quiz reminder');
+
+  expect(scheduledRequests[0].content.data).toEqual({ target: { type: 'quiz', id: null } });
+});
+
 it('replaces the reminders of an earlier launch', async () => {
   await createDeviceReminders().replaceAll([MONDAY_REMINDER], 'Quiz reminder');
 
