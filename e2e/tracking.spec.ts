@@ -2,10 +2,6 @@ import { TEST_LOGINS } from '../dev/testLogins';
 import { expect, test } from './support/fixtures';
 import { replayScenario } from './support/tracking';
 
-async function fetchJson(api, phone, path) {
-  return (await api.get(path, { headers: phone.authorization })).json();
-}
-
 test.beforeEach(async ({ phone, strings }) => {
   await phone.openSignedIn('/trips', { phone: TEST_LOGINS.emptyAccount });
   await expect(phone.getText(strings.trips.empty)).toBeVisible();
@@ -20,23 +16,23 @@ test('a 5 km drive appears as a scored car trip with points', async ({ phone, pa
   await expect(row).toContainText('+5 P');
 });
 
-test('the parking pin is at the end point of a drive', async ({ phone, page, api, strings }) => {
+test('the parking pin is at the end point of a drive', async ({ phone, page, strings }) => {
   await replayScenario(phone, 'drive');
 
   await phone.open('/parking');
 
   await expect(page.getByRole('img', { name: strings.trips.parking.pin })).toBeVisible();
-  expect((await fetchJson(api, phone, '/parking')).spot).toMatchObject({
+  expect((await phone.fetchJson('/parking')).spot).toMatchObject({
     lat: expect.closeTo(37.53468, 4),
     lon: expect.closeTo(126.9774, 4),
   });
 });
 
-test('a 300 m move in a vehicle saves no trip', async ({ phone, api, strings }) => {
+test('a 300 m move in a vehicle saves no trip', async ({ phone, strings }) => {
   await replayScenario(phone, 'shortMove');
 
   await expect(phone.getText(strings.trips.empty)).toBeVisible();
-  expect((await fetchJson(api, phone, '/trips')).items).toEqual([]);
+  expect((await phone.fetchJson('/trips')).items).toEqual([]);
 });
 
 test('a drop from 60 to 40 km/h in 1 s is one hard brake that costs 4 points of safety', async ({
@@ -53,22 +49,21 @@ test('a drop from 60 to 40 km/h in 1 s is one hard brake that costs 4 points of 
 
 test('an offline trip shows as uploading and is scored on reconnect', async ({
   phone,
-  api,
   strings,
 }) => {
   await phone.setOnline(false);
   await replayScenario(phone, 'drive');
   await expect(phone.getText(strings.trips.pending.uploading)).toBeVisible();
-  expect((await fetchJson(api, phone, '/me')).pointsBalance).toBe(0);
+  expect((await phone.fetchJson('/me')).pointsBalance).toBe(0);
 
   await phone.setOnline(true);
 
   await expect(phone.getText('Safety 100')).toBeVisible();
   await expect(phone.getText(strings.trips.pending.uploading)).toBeHidden();
-  expect((await fetchJson(api, phone, '/me')).pointsBalance).toBe(5);
+  expect((await phone.fetchJson('/me')).pointsBalance).toBe(5);
 });
 
-test('a trip whose finish response was lost is paid once', async ({ phone, page, api }) => {
+test('a trip whose finish response was lost is paid once', async ({ phone, page }) => {
   const dropResponse = async (route) => {
     await route.fetch();
     await route.abort();
@@ -78,12 +73,12 @@ test('a trip whose finish response was lost is paid once', async ({ phone, page,
   await replayScenario(phone, 'drive');
 
   await expect(page.getByRole('button', { name: /5\.0 km/ })).toContainText('Safety 100');
-  expect((await fetchJson(api, phone, '/me')).pointsBalance).toBe(5);
+  expect((await phone.fetchJson('/me')).pointsBalance).toBe(5);
 });
 
-test('a subway ride is scored as transit and sets no parking pin', async ({ phone, api }) => {
+test('a subway ride is scored as transit and sets no parking pin', async ({ phone }) => {
   await replayScenario(phone, 'subwayRide');
 
   await expect(phone.getText('Transit')).toBeVisible();
-  expect((await fetchJson(api, phone, '/parking')).spot).toBeNull();
+  expect((await phone.fetchJson('/parking')).spot).toBeNull();
 });
