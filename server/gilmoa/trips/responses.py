@@ -30,9 +30,11 @@ from gilmoa.trips.schemas import (
     TripPage,
     TripResponse,
 )
-from gilmoa.trips.service import get_mode_change_deadline, list_driving_events
+from gilmoa.trips.service import get_mode_change_deadline
 
 SECONDS_PER_HOUR = 3600
+# Bounds the response for a faulty sensor. Later events still count toward the scores.
+MAX_LISTED_EVENT_COUNT = 500
 
 
 async def build_trip_page(
@@ -70,7 +72,7 @@ async def build_trip_detail(session: AsyncSession, *, trip: Trip) -> TripDetailR
         # A concurrent request deleted the trip.
         raise TripNotFoundError
     is_car = trip.mode is TripMode.CAR
-    events = await list_driving_events(session, trip_id=trip.id) if is_car else []
+    events = await _load_events(session, trip_id=trip.id) if is_car else []
     full_distance_km = trip.distance_km + trip.overlap_distance_km
     return TripDetailResponse(
         **dict(TripResponse.model_validate(trip)),
@@ -91,6 +93,16 @@ async def build_trip_detail(session: AsyncSession, *, trip: Trip) -> TripDetailR
         points_breakdown=_build_points_breakdown(trip),
         mode_editable_until=get_mode_change_deadline(trip),
     )
+
+
+async def _load_events(session: AsyncSession, *, trip_id: UUID) -> Sequence[DrivingEvent]:
+    events = await session.scalars(
+        select(DrivingEvent)
+        .where(DrivingEvent.trip_id == trip_id)
+        .order_by(DrivingEvent.t)
+        .limit(MAX_LISTED_EVENT_COUNT)
+    )
+    return events.all()
 
 
 async def _load_thumbnails(

@@ -1,6 +1,5 @@
 """Finds, changes and deletes a user's trips. Another user's trip is reported as not found."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -39,11 +38,6 @@ async def is_trip_deleted(session: AsyncSession, *, user_id: UUID, trip_id: UUID
     return deleted_trip is not None
 
 
-async def list_driving_events(session: AsyncSession, *, trip_id: UUID) -> Sequence[DrivingEvent]:
-    statement = select(DrivingEvent).where(DrivingEvent.trip_id == trip_id)
-    return (await session.scalars(statement.order_by(DrivingEvent.t))).all()
-
-
 def get_mode_change_deadline(trip: Trip) -> datetime:
     return trip.end_at + MODE_CHANGE_PERIOD
 
@@ -58,8 +52,10 @@ async def change_trip_mode(
         raise TripNotScoredError
     if now > get_mode_change_deadline(trip):
         raise ModeChangeExpiredError(day_count=MODE_CHANGE_PERIOD.days)
-    events = await list_driving_events(session, trip_id=trip_id)
-    apply_mode(trip, mode=mode, event_types=[event.type for event in events])
+    event_types = await session.scalars(
+        select(DrivingEvent.type).where(DrivingEvent.trip_id == trip_id)
+    )
+    apply_mode(trip, mode=mode, event_types=event_types)
     return trip
 
 

@@ -4,15 +4,16 @@ Every write to a user's trips holds the user's lock, so concurrent requests run 
 """
 
 import asyncio
-from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ARRAY, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.clock import get_seoul_date
 from gilmoa.scoring.analysis import RejectionReason, TrackAnalysis, analyze_track
+from gilmoa.scoring.events import DetectedEvent
 from gilmoa.scoring.mode import TripMode
 from gilmoa.scoring.points import calculate_trip_points
 from gilmoa.scoring.rounding import round_half_up
@@ -145,8 +146,25 @@ async def _score_trip(
     trip.overlap_distance_km = analysis.overlap_distance_km
     trip.bonus_grade = standing.grade
     apply_mode(trip, mode=mode, event_types=[event.type for event in analysis.events])
-    session.add_all(DrivingEvent(trip_id=trip.id, **asdict(event)) for event in analysis.events)
+    await _insert_events(session, trip_id=trip.id, events=analysis.events)
     points = calculate_trip_points(
         distance_km=trip.distance_km, grade=standing.grade, allowance=allowance
     )
     await award_trip_points(session, trip=trip, points=points, now=now)
+
+
+async def _insert_events(
+    session: AsyncSession, *, trip_id: UUID, events: list[DetectedEvent]
+) -> None:
+    """Send one array per column, because a faulty sensor can yield an event per track point."""
+    if not events:
+        return
+    columns = [column for column in DrivingEvent.__table__.columns if column.name != "trip_id"]
+    values = [
+        func.unnest(literal([getattr(event, column.name) for event in events], ARRAY(column.type)))
+        for column in columns
+    ]
+    column_names = ["trip_id", *(column.name for column in columns)]
+    await session.execute(
+        insert(DrivingEvent).from_select(column_names, select(literal(trip_id), *values))
+    )

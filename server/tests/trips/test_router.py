@@ -9,6 +9,7 @@ from tests.trips.factories import (
     DEFAULT_START_AT,
     build_drive,
     build_hard_brake_drive,
+    build_track_points,
     patch_mode,
     post_batch,
     post_finish,
@@ -74,6 +75,12 @@ async def test_detail_says_what_each_event_cost(account):
     [event] = detail["events"]
     assert (event["type"], event["fromSpeedKmh"], event["toSpeedKmh"]) == ("hardBrake", 60, 40)
     assert (event["penalty"], detail["safetyScore"]) == (4, 96)
+
+
+async def test_detail_lists_at_most_500_events_but_scores_all(account):
+    trip = await upload_trip(account, build_track_points([60, 40] * 500 + [60]))
+
+    assert (len(trip["events"]), trip["harshDrivingCo2G"]) == (500, 38_400)
 
 
 async def test_detail_route_is_simplified_and_marks_gaps(account):
