@@ -13,6 +13,7 @@ from dev.databases import DEFAULT_DATABASE_URL
 from dev.fakes import AdjustableClock, RecordingSmsSender
 from dev.jobs import DEV_JOBS
 from dev.router import create_dev_router
+from dev.seed.console import OPERATOR_PASSWORD, OPERATOR_USERNAME
 from dev.seed.steps import seed_database
 from dev.seed.users import COMMUTER_PHONE, EMPTY_ACCOUNT_PHONE
 from gilmoa.config import Secret, Settings
@@ -69,5 +70,6 @@ def print_startup_message(settings: Settings) -> None:
         f"API: {api_url}",
         f"Test logins: {COMMUTER_PHONE} (a month of trips), {EMPTY_ACCOUNT_PHONE} (empty)",
         f"Sign-in code: shown in the app's dev panel and at {api_url}/dev/sms/PHONE",
+        f"Operator console: {api_url}/console/ ({OPERATOR_USERNAME} / {OPERATOR_PASSWORD})",
     ]
     print("\n".join(lines), flush=True)

@@ -12,6 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.clock import SystemClock
 from gilmoa.config import DatabaseSettings, load_settings
+from gilmoa.console import operators
+from gilmoa.console.errors import FieldError
 from gilmoa.database import create_engine, create_session_factory, require_database
 from gilmoa.main import create_api
 from gilmoa.migration import migrate_database
@@ -76,6 +78,37 @@ def import_transit(
             f"Imported {layer.segment_count} line segments and {layer.stop_count} stops"
             f" ({layer.level})."
         )
+
+
+@cli.command()
+def set_operator(username: str) -> None:
+    """Create a console operator, or reset their password and end their sessions and lockout."""
+    settings = load_database_settings()
+    password = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
+
+    async def store_operator() -> None:
+        async with begin_transaction(settings) as session:
+            await operators.save_operator(session, username=username, password=password)
+
+    try:
+        asyncio.run(store_operator())
+    except FieldError as error:
+        raise SystemExit(error.message) from None
+    typer.echo(f"{username} can sign in to the console.")
+
+
+@cli.command()
+def delete_operator(username: str) -> None:
+    """Delete a console operator and end their sessions."""
+    settings = load_database_settings()
+
+    async def delete_row() -> bool:
+        async with begin_transaction(settings) as session:
+            return await operators.delete_operator(session, username=username)
+
+    if not asyncio.run(delete_row()):
+        raise SystemExit(f"No operator has the username {username}.")
+    typer.echo(f"Deleted {username}.")
 
 
 if __name__ == "__main__":

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from gilmoa.auth.jobs import delete_expired_auth_records
+from gilmoa.console.jobs import delete_expired_console_records
 from gilmoa.context import AppContext
 from gilmoa.events.jobs import announce_started_events
 from gilmoa.notifications.jobs import delete_expired_notifications
@@ -25,6 +26,7 @@ JOBS = [
     Job(aggregate_traffic, timedelta(hours=1)),
     Job(delete_abandoned_uploads, timedelta(hours=1)),
     Job(delete_expired_auth_records, timedelta(hours=1)),
+    Job(delete_expired_console_records, timedelta(hours=1)),
     Job(delete_expired_notifications, timedelta(hours=1)),
     Job(announce_started_events, timedelta(minutes=1)),
     Job(retry_unsettled_redemptions, timedelta(minutes=1)),

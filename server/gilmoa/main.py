@@ -9,6 +9,9 @@ from fastapi import FastAPI
 from gilmoa.body_limit import BodyLimitMiddleware
 from gilmoa.community.schemas import MAX_POST_REQUEST_MB
 from gilmoa.config import Settings
+from gilmoa.console.app import create_console_app
+from gilmoa.console.forms import MAX_UPLOAD_MB
+from gilmoa.console.security import CONSOLE_PATH
 from gilmoa.context import Dependencies, create_context
 from gilmoa.error_handlers import ErrorBody, add_error_handlers
 from gilmoa.production import prepare_production_process
@@ -20,6 +23,11 @@ SHUTDOWN_TIMEOUT_S = 20
 KEEP_ALIVE_TIMEOUT_S = 75
 # Clients send nothing but their token over a socket.
 MAX_SOCKET_MESSAGE_BYTES = 4096
+UPLOAD_LIMITS_MB = {
+    "/posts": MAX_POST_REQUEST_MB,
+    f"{CONSOLE_PATH}/catalog": MAX_UPLOAD_MB,
+    f"{CONSOLE_PATH}/quizzes": MAX_UPLOAD_MB,
+}
 
 
 @asynccontextmanager
@@ -38,11 +46,12 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorBody, "description": "Refused request"}},
         generate_unique_id_function=lambda route: route.name,
     )
-    app.add_middleware(BodyLimitMiddleware, upload_limits_mb={"/posts": MAX_POST_REQUEST_MB})
+    app.add_middleware(BodyLimitMiddleware, upload_limits_mb=UPLOAD_LIMITS_MB)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount(CONSOLE_PATH, create_console_app(app.state))
     return app
 
 

@@ -2,6 +2,7 @@
 
 import gilmoa.auth.models
 import gilmoa.community.models
+import gilmoa.console.models
 import gilmoa.events.models
 import gilmoa.invites.models
 import gilmoa.ledger.models

@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable
 from sqlalchemy import exists, select
 
 from dev.seed.community import seed_community
+from dev.seed.console import seed_operator
 from dev.seed.context import SeedContext
 from dev.seed.events import seed_events
 from dev.seed.invites import seed_invites
@@ -31,6 +32,7 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_community,
     seed_events,
     seed_rewards,
+    seed_operator,
 ]
 
 

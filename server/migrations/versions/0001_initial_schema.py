@@ -30,6 +30,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
     )
     op.create_table(
+        "console_form_submissions",
+        sa.Column("digest", sa.LargeBinary(), nullable=False),
+        sa.Column("redirect_path", sa.Text(), nullable=False),
+        sa.Column("notice", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("digest", name=op.f("pk_console_form_submissions")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -43,6 +51,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
     op.create_index(op.f("ix_events_end_at"), "events", ["end_at"], unique=False)
+    op.create_table(
+        "operator_sign_in_counters",
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("username", name=op.f("pk_operator_sign_in_counters")),
+    )
+    op.create_table(
+        "operators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
+        sa.UniqueConstraint("username", name=op.f("uq_operators_username")),
+    )
     op.create_table(
         "phone_verifications",
         sa.Column("phone_hash", sa.Text(), nullable=False),
@@ -298,6 +321,22 @@ def upgrade() -> None:
         ["idempotency_key"],
         unique=True,
         postgresql_where=sa.text("user_id IS NULL"),
+    )
+    op.create_table(
+        "operator_sessions",
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"],
+            ["operators.id"],
+            name=op.f("fk_operator_sessions_operator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_operator_sessions")),
+    )
+    op.create_index(
+        op.f("ix_operator_sessions_operator_id"), "operator_sessions", ["operator_id"], unique=False
     )
     op.create_table(
         "partner_codes",
@@ -893,6 +932,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("issued_at IS NULL"),
     )
     op.drop_table("partner_codes")
+    op.drop_index(op.f("ix_operator_sessions_operator_id"), table_name="operator_sessions")
+    op.drop_table("operator_sessions")
     op.drop_index(
         "uq_notifications_announcement_key",
         table_name="notifications",
@@ -926,7 +967,10 @@ def downgrade() -> None:
     )
     op.drop_table("quizzes")
     op.drop_table("phone_verifications")
+    op.drop_table("operators")
+    op.drop_table("operator_sign_in_counters")
     op.drop_index(op.f("ix_events_end_at"), table_name="events")
     op.drop_table("events")
+    op.drop_table("console_form_submissions")
     op.drop_table("catalog_items")
     op.execute("DROP SCHEMA route_data")

@@ -1,0 +1,102 @@
+import pytest
+
+from gilmoa.console.code_import import parse_codes
+from gilmoa.console.errors import CsvError
+from gilmoa.console.question_import import parse_questions
+from tests.console.factories import build_question_csv
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp949"])
+@pytest.mark.parametrize("delimiter", [",", ";", "\t"])
+def test_parse_codes_reads_each_encoding_and_delimiter(encoding, delimiter):
+    text = "상품,쿠폰 번호\r\n커피,00123\r\n커피,AB-45\r\n".replace(",", delimiter)
+
+    assert parse_codes(text.encode(encoding)) == {"00123": 2, "AB-45": 3}
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        " CODE \n0012\n",
+        "January codes, batch 2\n\ncode\n\n0012\n\n",
+        "Coupon codes;\ncode;\n;\n0012;\n",
+        "Codes\ncode\n0012",
+        "sep=;\nno;code\n1;0012",
+        "code\r0012\r",
+        'code\n="0012"',
+        "code\n００１２",
+    ],
+)
+def test_parse_codes_accepts_spreadsheet_layouts(text):
+    assert list(parse_codes(text.encode())) == ["0012"]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_message"),
+    [
+        (b"code\nAAAA\n8.8E+12", "Row 3: A spreadsheet turned the code into the number 8.8E+12"),
+        (b"code\nAAAA\n\nAAAA", "Row 4: “AAAA” is a duplicate of row 2."),
+        (b"code,note\n,late", "Row 2: The code is empty."),
+        (b"code\nAAAA,BBBB", "Row 2: It has more cells than the header."),
+        (b"code\nAAAA\nTotal", "Row 3: “Total” is a summary"),
+        (b'code\nAAAA\n"BBBB\nCCCC', "Row 3: A quotation mark is misplaced"),
+        (b"code,Code\nAAAA,BBBB", "Row 1: There is more than one “code” column."),
+        (b"AAAA\nBBBB", "The file has no header row with: code."),
+        (b"", "The file has no header row with: code."),
+        (b"code\n", "The file has no rows below its header."),
+        (b"PK\x03\x04\x00\x00\xff\xfe", "The file isn't CSV text"),
+    ],
+)
+def test_parse_codes_names_the_row_and_cause(content, expected_message):
+    with pytest.raises(CsvError) as error:
+        parse_codes(content)
+
+    assert error.value.message.startswith(expected_message)
+
+
+@pytest.mark.parametrize("answer", ["B", "b", "2", "②", "red"])
+def test_parse_questions_reads_each_form_of_answer(answer):
+    content = build_question_csv(f"Which light means stop?,Green,Red,Blue,White,{answer}")
+
+    assert parse_questions(content)[0].answer == 1
+
+
+def test_parse_questions_reads_korean_excel():
+    rows = [f"정지 신호는 무슨 색일까요 {index},초록,빨강,파랑,흰색,2" for index in range(10)]
+    content = "\r\n".join(["문제,보기1,보기2,보기3,보기4,정답", *rows]).encode("cp949")
+
+    assert parse_questions(content)[0].options == ["초록", "빨강", "파랑", "흰색"]
+
+
+def test_parse_questions_joins_the_lines_of_a_cell():
+    content = build_question_csv('"Stop,\nor go?",Stop,Go,Wait,Turn,A')
+
+    assert parse_questions(content)[0].text == "Stop, or go?"
+
+
+@pytest.mark.parametrize(
+    ("first_row", "expected_message"),
+    [
+        ("How many?,2,4,6,8,2", "Row 2: The answer “2” could mean option A or B."),
+        ("Which?,W,X,Y,Z,5", "Row 2: The answer “5” isn't A to D"),
+        ("Which?,W,,Y,Z,A", "Row 2: “option_b” is empty."),
+        (f"Which?,W,X,{'y' * 41},Z,A", "Row 2: “option_c”: Use at most 40 characters, not 41."),
+        ("Question 1?,W,X,Y,Z,A", "Row 3: The question is a duplicate of row 2."),
+    ],
+)
+def test_parse_questions_names_the_row_and_cause(first_row, expected_message):
+    with pytest.raises(CsvError) as error:
+        parse_questions(build_question_csv(first_row))
+
+    assert error.value.message.startswith(expected_message)
+
+
+@pytest.mark.parametrize(
+    ("row_count", "expected_message"),
+    [(9, "A quiz needs 10 questions; the file has 9."), (11, "Row 12: A quiz has only 10")],
+)
+def test_parse_questions_needs_ten_rows(row_count, expected_message):
+    with pytest.raises(CsvError) as error:
+        parse_questions(build_question_csv(row_count=row_count))
+
+    assert error.value.message.startswith(expected_message)
