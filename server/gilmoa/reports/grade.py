@@ -1,12 +1,12 @@
 """The grade screen: the standing, its trend and what would raise it."""
 
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gilmoa.clock import get_seoul_date
+from gilmoa.clock import get_seoul_date, get_seoul_day_start
 from gilmoa.reports.habits import find_costliest_habit
 from gilmoa.reports.periods import create_period_ending
 from gilmoa.reports.schemas import GradeLevel, GradeResponse, GradeStanding, TrendDay
@@ -59,6 +59,12 @@ async def _load_trend(
     )
     scores = {day: (safety_score, eco_score) for day, safety_score, eco_score in rows}
     scores[today] = (standing.safety_score, standing.eco_score)
+    yesterday = today - timedelta(days=1)
+    # The hourly job writes yesterday's snapshot up to an hour after midnight.
+    if yesterday not in scores:
+        midnight = get_seoul_day_start(today)
+        midnight_standing = await get_standing(session, user_id=user_id, at=midnight)
+        scores[yesterday] = (midnight_standing.safety_score, midnight_standing.eco_score)
 
     trend = []
     for day in period.list_dates():

@@ -71,6 +71,15 @@ async def test_trend_has_the_snapshots_and_then_the_current_scores(
     assert [day["safetyScore"] for day in trend] == [None] * 27 + [80, 80, 90]
 
 
+async def test_trend_has_no_gap_before_the_job_writes_the_snapshot_of_yesterday(account, add_trip):
+    await add_trip("2027-01-10T08:00", 10, event_types=["hardBrake"] * 5)
+    await add_trip("2027-01-11T08:00", 10)
+
+    trend = (await get_grade(account))["trend"]
+
+    assert [day["safetyScore"] for day in trend[-2:]] == [80, 90]
+
+
 async def test_costliest_habit_is_chosen_by_cost_and_not_by_count(account, add_trip):
     await add_trip("2027-01-10T08:00", 50, event_types=["hardBrake"] * 10 + ["speeding"] * 20)
 
