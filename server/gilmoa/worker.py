@@ -1,6 +1,7 @@
 """The production entry point of the background jobs: `python -m gilmoa.worker`."""
 
 import asyncio
+import logging
 import signal
 from collections.abc import Sequence
 from contextlib import suppress
@@ -21,6 +22,8 @@ async def run_scheduled_job(context: AppContext, job: Job) -> None:
 
 def create_scheduler(context: AppContext, jobs: Sequence[Job]) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    # A run that is skipped because the previous one is still going is normal, not a warning.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     for job in jobs:
         scheduler.add_job(
             run_scheduled_job,

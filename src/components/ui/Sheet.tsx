@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,13 +32,19 @@ export function Sheet({ isVisible, title, onClose, onClosed, children }: SheetPr
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
+      // The built-in backdrop is a TouchableWithoutFeedback, which React 19 warns about.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+        />
+      }
       onBackButtonPress={onClose}
       onModalHide={onClosed}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionOutTiming={NO_ANIMATION_MS}
-      backdropColor={colors.scrim}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -73,6 +79,7 @@ export function Sheet({ isVisible, title, onClose, onClosed, children }: SheetPr
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   header: { paddingLeft: sizes.screenPadding, paddingRight: spacing.sm, paddingTop: spacing.md },
