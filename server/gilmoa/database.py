@@ -83,6 +83,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         get_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # After a restart of PostgreSQL, each pooled connection would otherwise fail a request.
+        pool_pre_ping=True,
         # Statement parameters contain phone numbers and coordinates, which logs must not.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
