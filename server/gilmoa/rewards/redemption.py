@@ -67,6 +67,9 @@ async def attempt_issue(
         async with connection.begin_nested():
             code = await issuer.issue_code(connection, item_id=redemption.item_id, now=now)
     except Exception:
+        # The whole transaction ended with its connection, so no state can be recorded.
+        if connection.invalidated:
+            raise
         logger.exception("CouponIssuer failed for redemption_id=%s", redemption.id)
         redemption.state = RedemptionState.FAILED
         return
