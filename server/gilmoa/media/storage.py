@@ -3,13 +3,15 @@
 import asyncio
 import os
 import shutil
+from collections.abc import Callable
 from enum import StrEnum
 from pathlib import Path
 from uuid import UUID, uuid4
 
-from fastapi.responses import FileResponse
+from fastapi.responses import Response
 from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from gilmoa.config import Settings
 from gilmoa.errors import NotFoundError
@@ -36,7 +38,14 @@ def get_image_path(directory: Path, *, image_id: UUID, variant: ImageVariant) ->
 async def save_image(session: AsyncSession, image: ProcessedImage, *, directory: Path) -> UUID:
     """Write both variants and return the new image id. A rollback of `session` removes them."""
     image_id = uuid4()
-    _remove_files_on_event(session, "after_rollback", directory=directory, image_id=image_id)
+    remove_files = _create_removal_listener(directory=directory, image_id=image_id)
+
+    def keep_files(sync_session: Session) -> None:
+        event.remove(sync_session, "after_rollback", remove_files)
+
+    event.listen(session.sync_session, "after_rollback", remove_files, once=True)
+    # A COMMIT that fails with a lost connection may still have taken effect.
+    event.listen(session.sync_session, "before_commit", keep_files, once=True)
     jpeg_by_variant = {
         ImageVariant.FULL: image.full_size_jpeg,
         ImageVariant.THUMBNAIL: image.thumbnail_jpeg,
@@ -49,7 +58,8 @@ async def save_image(session: AsyncSession, image: ProcessedImage, *, directory:
 
 def delete_image(session: AsyncSession, *, directory: Path, image_id: UUID) -> None:
     """Remove both variants when `session` commits."""
-    _remove_files_on_event(session, "after_commit", directory=directory, image_id=image_id)
+    remove_files = _create_removal_listener(directory=directory, image_id=image_id)
+    event.listen(session.sync_session, "after_commit", remove_files, once=True)
 
 
 async def delete_user_media(settings: Settings, *, user_id: UUID) -> None:
@@ -59,23 +69,22 @@ async def delete_user_media(settings: Settings, *, user_id: UUID) -> None:
         await asyncio.to_thread(shutil.rmtree, directory)
 
 
-async def create_image_response(path: Path, *, cache_control: str) -> FileResponse:
+async def create_image_response(path: Path, *, cache_control: str) -> Response:
+    # FileResponse would answer a bad Range header in plain text, and fail on a file just deleted.
     try:
-        stat_result = await asyncio.to_thread(path.stat)
+        jpeg = await asyncio.to_thread(path.read_bytes)
     except FileNotFoundError:
         raise NotFoundError from None
     headers = {"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"}
-    return FileResponse(path, media_type="image/jpeg", headers=headers, stat_result=stat_result)
+    return Response(jpeg, media_type="image/jpeg", headers=headers)
 
 
-def _remove_files_on_event(
-    session: AsyncSession, event_name: str, *, directory: Path, image_id: UUID
-) -> None:
-    def remove_files(_session: object) -> None:
+def _create_removal_listener(*, directory: Path, image_id: UUID) -> Callable[[Session], None]:
+    def remove_files(_session: Session) -> None:
         for variant in ImageVariant:
             get_image_path(directory, image_id=image_id, variant=variant).unlink(missing_ok=True)
 
-    event.listen(session.sync_session, event_name, remove_files, once=True)
+    return remove_files
 
 
 def _write_atomically(path: Path, content: bytes) -> None:

@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 
 from gilmoa.auth.dependencies import CurrentUser
 from gilmoa.dependencies import Context, Now, PathId, Transaction
@@ -31,7 +31,7 @@ async def get_catalog(_user: CurrentUser, session: Transaction) -> Page[CatalogI
 
 
 @router.get("/rewards/images/{id}", response_class=FileResponse)
-async def get_catalog_image(image_id: PathId, context: Context) -> FileResponse:
+async def get_catalog_image(image_id: PathId, context: Context) -> Response:
     directory = storage.get_catalog_directory(context.settings)
     path = storage.get_image_path(
         directory, image_id=image_id, variant=storage.ImageVariant.THUMBNAIL

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import event, select
 
 from gilmoa.media.images import ProcessedImage
 from gilmoa.media.storage import (
@@ -39,6 +39,24 @@ async def test_save_image_leaves_no_file_after_a_rollback(transaction, directory
         await session.rollback()
 
     assert list_media_files(settings) == []
+
+
+async def test_save_image_keeps_the_files_if_a_commit_is_not_acknowledged(
+    context, directory, settings
+):
+    @event.listens_for(context.engine.sync_engine, "commit", once=True)
+    def lose_acknowledgement(_connection):
+        raise ConnectionResetError
+
+    async def save_and_commit():
+        async with context.session_factory.begin() as session:
+            await session.execute(select(1))
+            await save_image(session, IMAGE, directory=directory)
+
+    with pytest.raises(ConnectionResetError):
+        await save_and_commit()
+
+    assert len(list_media_files(settings)) == 2
 
 
 async def test_delete_image_removes_the_files_on_commit(image_id, transaction, directory, settings):
