@@ -9,9 +9,9 @@ from gilmoa.dependencies import Context, Now, Transaction
 from gilmoa.users.errors import UnauthenticatedError
 from gilmoa.users.models import User
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+read_bearer_credentials = HTTPBearer(auto_error=False)
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(read_bearer_credentials)]
 
 
 async def get_session_id(credentials: BearerCredentials, context: Context) -> UUID:

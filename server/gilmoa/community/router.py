@@ -2,9 +2,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, File, Form, Path, UploadFile
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, Response
 
-from gilmoa.auth.dependencies import CurrentUser, SessionId
+from gilmoa.auth.dependencies import CurrentUser
 from gilmoa.community import blocks, comments, moderation, posts
 from gilmoa.community.content import delete_own_content
 from gilmoa.community.models import Comment, Post, Topic
@@ -22,6 +22,7 @@ from gilmoa.community.schemas import (
     build_comment_response,
     build_post_response,
 )
+from gilmoa.community.upload_route import PhotoUploadRoute
 from gilmoa.dependencies import Context, Now, PathId, Transaction
 from gilmoa.media.images import ProcessedImage, process_image
 from gilmoa.media.storage import ImageVariant, create_image_response
@@ -35,7 +36,6 @@ router = APIRouter(tags=["community"])
 
 
 async def process_photos(
-    _session_id: SessionId,
     photos: Annotated[list[UploadFile], File(default_factory=list, max_length=MAX_PHOTO_COUNT)],
 ) -> list[ProcessedImage]:
     return [await process_image(photo.file) for photo in photos]
@@ -52,7 +52,6 @@ async def list_posts(
     return Page(items=responses, next_cursor=next_cursor)
 
 
-@router.post("/posts", status_code=201)
 async def create_post(
     post_id: Annotated[UUID, Form(alias="id")],
     topic: Annotated[Topic, Form()],
@@ -67,6 +66,11 @@ async def create_post(
     new_post = posts.NewPost(id=post_id, topic=topic, body=body, photos=processed_photos)
     await posts.create_post(session, new_post, user_id=user.id, settings=context.settings, now=now)
     return await get_post(post_id, user, session)
+
+
+router.add_api_route(
+    "/posts", create_post, methods=["POST"], status_code=201, route_class_override=PhotoUploadRoute
+)
 
 
 @router.get("/posts/{id}")
@@ -91,7 +95,7 @@ async def get_post_photo(
     variant: ImageVariant,
     session: Transaction,
     context: Context,
-) -> FileResponse:
+) -> Response:
     """Takes no token: the photo id is random, and only users who can see the post receive it."""
     post = await posts.get_published_post(session, post_id=post_id)
     path = posts.get_photo_path(post, photo_id=photo_id, variant=variant, settings=context.settings)
