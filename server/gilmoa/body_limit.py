@@ -1,5 +1,7 @@
 """Refuses an oversized request without reading its whole body."""
 
+from fnmatch import fnmatchcase
+
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -10,7 +12,7 @@ DEFAULT_BODY_LIMIT_MB = 1
 
 
 class BodyLimitMiddleware:
-    """`upload_limits_mb` maps a path prefix to its limit for multipart bodies."""
+    """`upload_limits_mb` maps an fnmatch pattern of a path to its limit for multipart bodies."""
 
     def __init__(self, app: ASGIApp, *, upload_limits_mb: dict[str, int]) -> None:
         self._app = app
@@ -40,7 +42,7 @@ class BodyLimitMiddleware:
 
     def _get_limit_mb(self, *, path: str, headers: Headers) -> int:
         if headers.get("content-type", "").startswith("multipart/form-data"):
-            for path_prefix, limit_mb in self._upload_limits_mb.items():
-                if path.startswith(path_prefix):
+            for path_pattern, limit_mb in self._upload_limits_mb.items():
+                if fnmatchcase(path, path_pattern):
                     return limit_mb
         return DEFAULT_BODY_LIMIT_MB
