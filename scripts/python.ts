@@ -3,6 +3,10 @@ import path from 'node:path';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 
+// Expo reads .env by itself; this gives the server and the tests the same settings.
+const ENVIRONMENT_FILE_PATH = path.resolve(__dirname, '../.env');
+if (existsSync(ENVIRONMENT_FILE_PATH)) process.loadEnvFile(ENVIRONMENT_FILE_PATH);
+
 /** Returns the interpreter of server/.venv, or exits with the command that creates it. */
 export function requirePythonPath(): string {
   const executable = process.platform === 'win32' ? 'Scripts/python.exe' : 'bin/python';
