@@ -31,6 +31,8 @@ def parse_codes(content: bytes) -> dict[str, int]:
             cause = f"“{code}” is a duplicate of row {row_number_by_code[code]}."
             raise CsvError(cause, row_number=row.number)
         row_number_by_code[code] = row.number
+    if not row_number_by_code:
+        raise CsvError("The file has no rows below its header.")
     return row_number_by_code
 
 

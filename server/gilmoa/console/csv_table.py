@@ -27,8 +27,8 @@ class TableRow:
     cells: dict[str, str]
 
 
-def read_table(content: bytes, columns: Columns) -> list[TableRow]:
-    """Return the non-blank rows below the header. Columns that are not in `columns` are ignored."""
+def read_table(content: bytes, columns: Columns) -> Iterator[TableRow]:
+    """Yield the non-blank rows below the header. Columns that are not in `columns` are ignored."""
     text = _decode_content(content)
     column_by_header = {
         normalize_label(header): column
@@ -54,7 +54,6 @@ def read_table(content: bytes, columns: Columns) -> list[TableRow]:
         if column_names.count(column) > 1:
             raise CsvError(f"There is more than one “{column}” column.", row_number=header_number)
 
-    rows = []
     for row_number, cells in islice(_iterate_rows(text, delimiter), header_number, None):
         # Joined files repeat their header.
         if not any(cells) or name_columns(cells) == column_names:
@@ -62,10 +61,7 @@ def read_table(content: bytes, columns: Columns) -> list[TableRow]:
         if any(cells[len(column_names) :]):
             raise CsvError("It has more cells than the header.", row_number=row_number)
         cell_by_column = dict(zip(column_names, cells, strict=False))
-        rows.append(TableRow(row_number, {name: cell_by_column.get(name, "") for name in columns}))
-    if not rows:
-        raise CsvError("The file has no rows below its header.")
-    return rows
+        yield TableRow(row_number, {name: cell_by_column.get(name, "") for name in columns})
 
 
 def normalize_label(label: str) -> str:

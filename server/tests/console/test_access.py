@@ -152,6 +152,10 @@ async def test_pages_allow_no_script(console):
     assert "script" not in policy
 
 
+async def test_pages_are_not_cached(console):
+    assert (await console.get("/")).headers["cache-control"] == "no-store"
+
+
 async def test_openapi_document_has_no_console_route(app):
     assert [path for path in app.openapi()["paths"] if "console" in path] == []
 

@@ -18,6 +18,18 @@
 }
 
 /* Text */
+@font-face {
+  font-family: Pretendard;
+  font-weight: 400;
+  font-display: swap;
+  src: url(fonts/Pretendard-Regular.otf);
+}
+@font-face {
+  font-family: Pretendard;
+  font-weight: 600 700;
+  font-display: swap;
+  src: url(fonts/Pretendard-SemiBold.otf);
+}
 * {
   box-sizing: border-box;
   margin: 0;
@@ -293,6 +305,9 @@ dt {
   gap: 4px;
   padding: 12px;
   color: var(--on-surface);
+}
+.calendar strong {
+  flex: 1;
 }
 .calendar a:hover {
   border-color: var(--primary-text);
