@@ -4,8 +4,8 @@ import re
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.rewards.catalog import get_item
@@ -25,14 +25,11 @@ async def add_partner_codes(session: AsyncSession, *, item_id: UUID, codes: Sequ
     if not codes:
         return
 
+    rows = select(literal(item_id), func.unnest(literal(list(codes), ARRAY(Text))))
+    statement = insert(PartnerCode).from_select(["item_id", "code"], rows).on_conflict_do_nothing()
     connection = await session.connection()
     async with connection.begin_nested():
-        inserted_codes = set(
-            await connection.scalars(
-                insert(PartnerCode).on_conflict_do_nothing().returning(PartnerCode.code),
-                [{"item_id": item_id, "code": code} for code in codes],
-            )
-        )
+        inserted_codes = set(await connection.scalars(statement.returning(PartnerCode.code)))
         for index, code in enumerate(codes):
             if code not in inserted_codes:
                 raise DuplicatePartnerCodeError(partner_code=code, index=index)
