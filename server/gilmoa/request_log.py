@@ -22,6 +22,12 @@ def get_request_id(scope: Scope) -> str:
     return forwarded_id if REQUEST_ID_PATTERN.fullmatch(forwarded_id) else uuid4().hex
 
 
+def get_route_template(scope: Scope) -> str | None:
+    """The `root_path` of a mounted app keeps its routes apart from the API's."""
+    path = getattr(scope.get("route"), "path", None)
+    return None if path is None else f"{scope.get('root_path', '')}{path}"
+
+
 class RequestLogMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -49,7 +55,7 @@ class RequestLogMiddleware:
             fields = {
                 "method": scope["method"],
                 # The template, because a path or query can contain what a client typed.
-                "route": getattr(scope.get("route"), "path", None),
+                "route": get_route_template(scope),
                 "status": status,
                 "duration_ms": round((time.perf_counter() - started_at) * 1000, 1),
             }

@@ -22,6 +22,12 @@ async def test_request_is_logged_with_its_route_template_and_id(account, log):
     assert entry["request_id"] == response.headers["X-Request-ID"]
 
 
+async def test_console_route_is_logged_with_its_prefix(client, log):
+    await client.get(f"/console/events/{uuid4()}")
+
+    assert json.loads(log.text)["route"] == "/console/events/{id}"
+
+
 async def test_request_id_of_a_proxy_is_kept(client):
     response = await client.get("/health", headers={"X-Request-ID": "edge-12345678"})
 
