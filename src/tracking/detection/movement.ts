@@ -1,5 +1,6 @@
 import type { TrackPoint } from '../../services/trackBuffer';
 import { calculateDistanceM } from '../../utils/geo';
+import { MINUTE_MS } from '../../utils/time';
 import type { DetectorState, DetectorStep, Movement } from './detectorState';
 import {
   addCheckpoint,
@@ -26,6 +27,10 @@ import {
 const STOP_RADIUS_M = 20;
 /** A smooth rail ride can report no `inVehicle` at all, so a brief `cycling` would outlast it. */
 const MIN_CYCLING_SHARE = 0.15;
+/** Above the speeds that GPS reports on a brisk walk. */
+const MIN_ROLLING_SPEED_KMH = 7;
+/** How long `inVehicle` can outlast a ride while the user is already walking away. */
+const MAX_ACTIVITY_LAG_MS = 3 * MINUTE_MS;
 
 function isCyclingDominant({ startMs, endMs, startTotals, endTotals }: Movement): boolean {
   const cyclingMs = endTotals.cyclingMs - startTotals.cyclingMs;
@@ -102,9 +107,15 @@ function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number
   }
   const { movement } = state;
   if (!movement) return;
+  const sustainedSpeedKmh = Math.min(speedKmh, state.lastPoint?.speedKmh ?? speedKmh);
+  if (isInVehicle && sustainedSpeedKmh > MIN_ROLLING_SPEED_KMH) {
+    movement.isRolling = true;
+    movement.lastMovingMs = point.timestampMs;
+  }
   const isManeuvering =
     movement.isRolling && point.timestampMs - movement.lastMovingMs <= MANEUVER_DURATION_MS;
-  const hasCrawled = isInVehicle && state.stopPoint === point;
+  const slowRideMs = point.timestampMs - Math.max(movement.lastMovingMs, state.activitySinceMs);
+  const hasCrawled = isInVehicle && state.stopPoint === point && slowRideMs > MAX_ACTIVITY_LAG_MS;
   if (isStationary && (isManeuvering || hasCrawled)) {
     movement.endMs = point.timestampMs;
     movement.endTotals = state.activityTotals;

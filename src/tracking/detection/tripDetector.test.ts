@@ -103,6 +103,18 @@ describe('trip end', () => {
     expect(trips).toMatchObject([{ endS: 207 }]);
   });
 
+  it('trims the walk from the car while the inVehicle signal lags', async () => {
+    const builder = beginDrive().stand(20).move(5, 70).stand(10).setActivity('walking');
+
+    expect(await listTrips(builder.move(5, 100))).toMatchObject([{ endS: 207 }]);
+  });
+
+  it('includes rolling to a parking space after a stop at the barrier', async () => {
+    const builder = beginDrive().stand(20).move(8, 70).stand(10).setActivity('walking');
+
+    expect(await listTrips(builder.move(5, 100))).toMatchObject([{ endS: 297 }]);
+  });
+
   it('discards a trip shorter than 500 m', async () => {
     const builder = beginRecording().setActivity('inVehicle').move(12, 140).stand(200);
 
