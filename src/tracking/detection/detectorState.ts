@@ -31,6 +31,8 @@ export interface DetectorState {
   lastPrecisePoint: TrackPoint | null;
   /** A fix far from `lastPoint`, held until the next fix confirms or contradicts it. */
   heldPoint: TrackPoint | null;
+  /** The first of the consecutive fixes that no vehicle could have reached from `lastPoint`. */
+  unreachableSinceMs: number | null;
   /** Fixes about 10 s apart that cover the last minute, oldest first. */
   checkpoints: TrackPoint[];
   /** Where the current standstill began. */
@@ -57,6 +59,7 @@ export const INITIAL_DETECTOR_STATE: DetectorState = {
   lastPoint: null,
   lastPrecisePoint: null,
   heldPoint: null,
+  unreachableSinceMs: null,
   checkpoints: [],
   stopPoint: null,
   lastStationaryMs: null,

@@ -1,15 +1,12 @@
 import type { LocationFix } from '../../services/locationSource';
 import type { TrackPoint } from '../../services/trackBuffer';
 import { calculateDistanceM } from '../../utils/geo';
-import { MINUTE_MS } from '../../utils/time';
 import { calculateSpeedKmh, measureSegment } from './segment';
 
 /** Below the server's limit of 200 km/h, so that an accepted jump does not reject the trip. */
 const MAX_UNREPORTED_SPEED_KMH = 180;
 const REPORTED_SPEED_TOLERANCE = 1.25;
 const MAX_POSITION_TOLERANCE_M = 100;
-/** After this long without an accepted fix, that fix is the more likely error. */
-const UNREACHABLE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** Returns null for a mocked or malformed fix. An invalid speed or accuracy becomes null. */
 export function toTrackPoint(fix: LocationFix): TrackPoint | null {
@@ -33,9 +30,7 @@ export function isUnreachable(previous: TrackPoint, point: TrackPoint): boolean 
     MAX_UNREPORTED_SPEED_KMH,
     (point.speedKmh ?? 0) * REPORTED_SPEED_TOLERANCE,
   );
-  return (
-    durationMs < UNREACHABLE_TIMEOUT_MS && calculateSpeedKmh(minDistanceM, durationMs) > maxSpeedKmh
-  );
+  return calculateSpeedKmh(minDistanceM, durationMs) > maxSpeedKmh;
 }
 
 /** Whether `next` is back near `previous`, which makes `jump` an isolated outlier. */

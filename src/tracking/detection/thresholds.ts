@@ -6,6 +6,8 @@ export const PRECISE_ACCURACY_M = 50;
 export const USABLE_ACCURACY_M = 200;
 export const GAP_DURATION_MS = 30 * SECOND_MS;
 export const GAP_DISTANCE_M = 300;
+/** After fixes were unreachable for this long, the last accepted fix is the more likely error. */
+export const UNREACHABLE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 // Speeds
 export const STATIONARY_SPEED_KMH = 3;

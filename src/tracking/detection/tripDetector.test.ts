@@ -216,6 +216,18 @@ describe('bad fixes', () => {
     expect(await listTrips(builder)).toMatchObject([{ distanceM: 2000 }]);
   });
 
+  it('drops a run of outliers at the end of a long gap', async () => {
+    const builder = beginDrive().loseSignal(240, 32_400).stand(20).loseSignal(0, -30_000);
+
+    expect(await listTrips(builder.move(36, 100).stand(200))).toMatchObject([{ distanceM: 5400 }]);
+  });
+
+  it('keeps both sides of a lasting jump as separate trips', async () => {
+    const builder = beginDrive().loseSignal(1, 100_000).move(36, 400).stand(200);
+
+    expect(await listTrips(builder)).toMatchObject([{ distanceM: 2000 }, { distanceM: 2190 }]);
+  });
+
   it('starts no trip on an outlier after a long rest', async () => {
     const builder = beginRecording().loseSignal(300, 3000).stand(1).loseSignal(150, -3000);
 

@@ -10,6 +10,7 @@ import {
   FALSE_WAKE_TIMEOUT_MS,
   GAP_DISTANCE_M,
   MOVING_SPEED_KMH,
+  UNREACHABLE_TIMEOUT_MS,
   USABLE_ACCURACY_M,
 } from './thresholds';
 import { applySilenceTimeout, applyTimeouts, applyVehicleStartRule } from './timeouts';
@@ -56,6 +57,16 @@ function releaseHeldPoint(step: DetectorStep, next: TrackPoint | null): void {
   if (!next || !isContradicted(lastPoint, heldPoint, next)) acceptPoint(step, heldPoint);
 }
 
+/** Ends the trip before a jump, because the server rejects a trip that contains one. */
+function resetPosition(step: DetectorStep): void {
+  closeMovement(step);
+  const { state } = step;
+  state.lastPoint = null;
+  state.lastPrecisePoint = null;
+  state.stopPoint = null;
+  state.checkpoints = [];
+}
+
 function applyFix(step: DetectorStep, fix: LocationFix): void {
   const { state } = step;
   const point = toTrackPoint(fix);
@@ -71,8 +82,14 @@ function applyFix(step: DetectorStep, fix: LocationFix): void {
   }
 
   releaseHeldPoint(step, point);
+  if (state.lastPoint && isUnreachable(state.lastPoint, point)) {
+    state.unreachableSinceMs ??= point.timestampMs;
+    if (point.timestampMs - state.unreachableSinceMs < UNREACHABLE_TIMEOUT_MS) return;
+    resetPosition(step);
+  }
+  state.unreachableSinceMs = null;
+
   const { lastPoint } = state;
-  if (lastPoint && isUnreachable(lastPoint, point)) return;
   if (lastPoint && calculateDistanceM(lastPoint, point) > GAP_DISTANCE_M) {
     state.heldPoint = point;
     // At idle sampling the deciding fix might never arrive.
