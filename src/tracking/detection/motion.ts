@@ -43,12 +43,19 @@ export function estimateSpeedKmh(state: DetectorState, point: TrackPoint): numbe
   return isStandingStill ? 0 : measureSegment(checkpoint, point).certainSpeedKmh;
 }
 
+/** Returns the speed of the displacement since a recent checkpoint, or null if there is none. */
+export function calculateNetSpeedKmh(state: DetectorState, point: TrackPoint): number | null {
+  const checkpoint = findCheckpoint(state.checkpoints, point, CHECKPOINT_INTERVAL_MS);
+  if (!checkpoint) return null;
+  const { distanceM, durationMs } = measureSegment(checkpoint, point);
+  return calculateSpeedKmh(distanceM, durationMs);
+}
+
 /** Whether a speed after a standstill is noise on a walk, which must not extend the trip. */
 export function isSpeedSpike(state: DetectorState, point: TrackPoint): boolean {
-  const checkpoint = findCheckpoint(state.checkpoints, point, CHECKPOINT_INTERVAL_MS);
-  if (!checkpoint || state.movement?.isRolling !== false) return false;
-  const { distanceM, durationMs } = measureSegment(checkpoint, point);
-  const hasMoved = calculateSpeedKmh(distanceM, durationMs) > MOVING_SPEED_KMH;
+  const netSpeedKmh = calculateNetSpeedKmh(state, point);
+  if (netSpeedKmh === null || state.movement?.isRolling !== false) return false;
+  const hasMoved = netSpeedKmh > MOVING_SPEED_KMH;
   const isSustained = (state.lastPoint?.speedKmh ?? 0) > MOVING_SPEED_KMH && !isOnFoot(state);
   return !hasMoved && !isSustained && state.activity !== 'inVehicle';
 }

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../utils/time';
 import type { DetectorState, DetectorStep, Movement } from './detectorState';
 import {
   addCheckpoint,
+  calculateNetSpeedKmh,
   estimateSpeedKmh,
   hasStartDisplacement,
   isRideGap,
@@ -27,8 +28,8 @@ import {
 const STOP_RADIUS_M = 20;
 /** A smooth rail ride can report no `inVehicle` at all, so a brief `cycling` would outlast it. */
 const MIN_CYCLING_SHARE = 0.15;
-/** Above the speeds that GPS reports on a brisk walk. */
-const MIN_ROLLING_SPEED_KMH = 7;
+/** Faster than a brisk walk. */
+const MIN_ROLLING_SPEED_KMH = 7.5;
 /** How long `inVehicle` can outlast a ride while the user is already walking away. */
 const MAX_ACTIVITY_LAG_MS = 3 * MINUTE_MS;
 
@@ -107,8 +108,9 @@ function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number
   }
   const { movement } = state;
   if (!movement) return;
-  const sustainedSpeedKmh = Math.min(speedKmh, state.lastPoint?.speedKmh ?? speedKmh);
-  if (isInVehicle && sustainedSpeedKmh > MIN_ROLLING_SPEED_KMH) {
+  // At these speeds, the accuracy margin in `speedKmh` would hide a roll without reported speeds.
+  const rollingSpeedKmh = point.speedKmh || (calculateNetSpeedKmh(state, point) ?? 0);
+  if (isInVehicle && !isStationary && rollingSpeedKmh > MIN_ROLLING_SPEED_KMH) {
     movement.isRolling = true;
     movement.lastMovingMs = point.timestampMs;
   }

@@ -115,6 +115,14 @@ describe('trip end', () => {
     expect(await listTrips(builder.move(5, 100))).toMatchObject([{ endS: 297 }]);
   });
 
+  it('includes rolling to a parking space without reported speeds', async () => {
+    const builder = beginDrive().stand(20).move(8, 70, { speedKmh: 0 }).stand(10);
+
+    expect(await listTrips(builder.setActivity('walking').move(5, 100))).toMatchObject([
+      { endS: 297 },
+    ]);
+  });
+
   it('discards a trip shorter than 500 m', async () => {
     const builder = beginRecording().setActivity('inVehicle').move(12, 140).stand(200);
 
