@@ -96,6 +96,17 @@ describe('recording', () => {
     expect(phone.getSnapshot().pendingTrips).toHaveLength(1);
   });
 
+  it('continues through a red light when motion access was revoked during a walk', async () => {
+    const phone = await createTestPhone();
+    await phone.play(phone.beginRecording().setActivity('walking').stand(1));
+    phone.permissions = { ...phone.permissions, motion: { status: 'denied', canAskAgain: false } };
+    await phone.tracker.refresh();
+
+    await phone.play(phone.beginRecording().move(36, 200).stand(90));
+
+    expect(phone.getSnapshot().state.status).toBe('recording');
+  });
+
   it('ends a parked trip on a clock tick without further fixes', async () => {
     const phone = await createOfflinePhone();
     await phone.play(phone.beginDrive().setActivity('stationary').stand(1));

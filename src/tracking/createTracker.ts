@@ -67,6 +67,10 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     return { userId, isPaused, ...requestedSettings };
   }
 
+  function isMotionGranted(): boolean {
+    return snapshot.permissions?.motion.status === 'granted';
+  }
+
   function publish(changes: Partial<TrackerSnapshot>): void {
     const previousSnapshot = snapshot;
     snapshot = mergeSnapshot(snapshot, changes);
@@ -108,6 +112,11 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     if (hasNewSettings || (isOff && hasDetectorRun)) {
       state = await adoptResult(await recorder.restart(state, settings));
     }
+    const { activity, nowMs } = state.detector;
+    if (activity !== 'unknown' && snapshot.permissions && !isMotionGranted()) {
+      const lossEvent: DetectorEvent = { type: 'activityLoss', timestampMs: nowMs };
+      state = await adoptResult(await recorder.recordEvents(state, [lossEvent]));
+    }
     if (!isOff && events.length > 0) await adoptResult(await recorder.recordEvents(state, events));
   }
 
@@ -125,7 +134,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
       // An unreadable buffer is not a sign-out, and stopped sources would never wake the app.
       if (storedState === null && !('userId' in requestedSettings)) return;
       await locationSwitch.setMode(offReason ? 'off' : getSamplingMode(detector));
-      await motionSwitch.setMode(!offReason && snapshot.permissions?.motion.status === 'granted');
+      await motionSwitch.setMode(!offReason && isMotionGranted());
     });
   }
 

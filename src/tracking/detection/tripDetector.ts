@@ -18,6 +18,8 @@ import { applySilenceTimeout, applyTimeouts, applyVehicleStartRule } from './tim
 export type DetectorEvent =
   | ({ type: 'fix' } & LocationFix)
   | ({ type: 'activity' } & ActivitySample)
+  /** Activity is not available, so the last one must not stay in effect. */
+  | { type: 'activityLoss'; timestampMs: number }
   | { type: 'tick'; timestampMs: number };
 
 function beginStep(state: DetectorState): DetectorStep {
@@ -112,6 +114,7 @@ export function advanceDetector(state: DetectorState, event: DetectorEvent): Det
 
   if (event.type === 'fix') applyFix(step, event);
   if (event.type === 'activity') applyActivity(step.state, event);
+  if (event.type === 'activityLoss') step.state.activity = 'unknown';
 
   // A held fix may continue the trip, so no timeout is decided before it is.
   if (!step.state.heldPoint) applyTimeouts(step);
