@@ -37,6 +37,18 @@ describe('sampling', () => {
     expect(phone.locationSource.getSamplingMode()).toBe(expectedMode);
   });
 
+  it('stays active when the first fix after a wake is a cached one from hours ago', async () => {
+    const phone = await createTestPhone();
+    const [cachedFix] = phone.beginRecording().stand(1).build().fixes;
+    phone.nowMs += 8 * 3_600_000;
+    await phone.play(phone.beginRecording().setActivity('inVehicle'));
+
+    await phone.locationSource.emitFix({ ...cachedFix, speedKmh: 4 });
+    await phone.tracker.tick();
+
+    expect(phone.locationSource.getSamplingMode()).toBe('active');
+  });
+
   it('returns to idle after parking, although inVehicle is still the last signal', async () => {
     const phone = await createTestPhone();
 

@@ -37,7 +37,7 @@ export interface TrackerDependencies {
 /** Registers the source handlers synchronously, so it can serve a headless start. */
 export function createTracker(dependencies: TrackerDependencies): Tracker {
   const { clock, connectivity, locationSource, motionSource, trackBuffer } = dependencies;
-  const recorder = createRecorder(trackBuffer, dependencies.createId);
+  const recorder = createRecorder(trackBuffer, clock, dependencies.createId);
   const runExclusively = createSerialQueue();
   const snapshotEmitter = createEmitter();
   const uploadEmitter = createEmitter<string>();

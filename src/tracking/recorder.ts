@@ -1,3 +1,4 @@
+import type { Clock } from '../services/clock';
 import type { FinishedTrip, TrackBuffer, TrackPoint } from '../services/trackBuffer';
 import type { Coordinate } from '../utils/geo';
 import { HOUR_MS } from '../utils/time';
@@ -18,7 +19,7 @@ import {
 /** The server's limit for one request. */
 const BATCH_POINT_COUNT = 1_000;
 const THUMBNAIL_POINT_COUNT = 64;
-/** An event this far in the past means that the clock was set back, not that delivery was late. */
+/** A detector this far ahead of the present means that the clock was set back. */
 const CLOCK_RESET_MS = HOUR_MS;
 
 export interface RecorderSettings {
@@ -64,7 +65,11 @@ function splitIntoBatches(trackPoints: TrackPoint[]): TrackPoint[][] {
   );
 }
 
-export function createRecorder(trackBuffer: TrackBuffer, createId: () => string): Recorder {
+export function createRecorder(
+  trackBuffer: TrackBuffer,
+  clock: Clock,
+  createId: () => string,
+): Recorder {
   function createFinishedTrip(userId: string, range: TripRange, track: Track): FinishedTrip {
     const { trackPoints, firstPoint, lastPoint, distanceM } = track;
     return {
@@ -121,13 +126,9 @@ export function createRecorder(trackBuffer: TrackBuffer, createId: () => string)
       const sortedEvents = events
         .filter(({ timestampMs }) => Number.isFinite(timestampMs))
         .sort((first, second) => first.timestampMs - second.timestampMs);
-      const newestEvent = sortedEvents.at(-1);
-      // Activity history is delivered late by design, so it says nothing about the clock.
-      const isClockReset =
-        newestEvent !== undefined &&
-        newestEvent.type !== 'activity' &&
-        state.detector.nowMs - newestEvent.timestampMs > CLOCK_RESET_MS;
-      if (isClockReset) return restart(state, state);
+      // An old event alone is a cached fix or a late delivery, and a fix can use satellite time.
+      const presentMs = Math.max(clock.now(), sortedEvents.at(-1)?.timestampMs ?? 0);
+      if (state.detector.nowMs - presentMs > CLOCK_RESET_MS) return restart(state, state);
 
       let { detector } = state;
       const steps = sortedEvents.map((event) => {

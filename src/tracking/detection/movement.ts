@@ -102,7 +102,8 @@ function updateStop(state: DetectorState, point: TrackPoint, speedKmh: number): 
 function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number): void {
   if (!isPrecise(point)) return;
   const isStationary = speedKmh < STATIONARY_SPEED_KMH;
-  const isInVehicle = state.activity === 'inVehicle';
+  // A batched or cached fix can be older than the current activity.
+  const isInVehicle = state.activity === 'inVehicle' && point.timestampMs >= state.activitySinceMs;
   if (isInVehicle && state.wakeMs !== null && !state.stopPoint) {
     state.movement ??= createMovement(state, getBackfillStartMs(state, point.timestampMs));
   }
