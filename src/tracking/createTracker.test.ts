@@ -84,7 +84,6 @@ describe('snapshot', () => {
   it.each([
     ['locationPermission', { location: { status: 'whenInUse', canAskAgain: true } }],
     ['locationPermission', { location: { status: 'approximate', canAskAgain: true } }],
-    ['locationService', { isLocationServiceEnabled: false }],
   ])('is off for reason %s with %j', async (reason, permissions) => {
     const phone = await createTestPhone();
     phone.permissions = { ...phone.permissions, ...permissions };
@@ -92,6 +91,38 @@ describe('snapshot', () => {
     await phone.tracker.refresh();
 
     expect(phone.getSnapshot().state).toEqual({ status: 'off', reason });
+    expect(phone.locationSource.getSamplingMode()).toBeNull();
+  });
+});
+
+describe('location switch', () => {
+  async function createPhoneWithLocationOff() {
+    const phone = await createOfflinePhone();
+    phone.permissions = { ...phone.permissions, isLocationServiceEnabled: false };
+    await phone.tracker.refresh();
+    return phone;
+  }
+
+  it('is the reason that tracking is off', async () => {
+    const phone = await createPhoneWithLocationOff();
+
+    expect(phone.getSnapshot().state).toEqual({ status: 'off', reason: 'locationService' });
+  });
+
+  it('resumes recording when it is turned on without opening the app', async () => {
+    const phone = await createPhoneWithLocationOff();
+    phone.permissions = { ...phone.permissions, isLocationServiceEnabled: true };
+
+    await phone.completeDrive();
+
+    expect(phone.getSnapshot().pendingTrips).toHaveLength(1);
+  });
+
+  it('does not keep the sources running after a sign-out', async () => {
+    const phone = await createPhoneWithLocationOff();
+
+    await phone.tracker.setUserId(null);
+
     expect(phone.locationSource.getSamplingMode()).toBeNull();
   });
 });

@@ -123,7 +123,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
   /** Records `events`, then brings the snapshot and the sources in line with the result. */
   function synchronize(events: DetectorEvent[] = []): Promise<void> {
     return runExclusively(async () => {
-      if (snapshot.permissions === null) await readPermissions();
+      if (!snapshot.permissions?.isLocationServiceEnabled) await readPermissions();
       // The stored state stays valid, so recording resumes from it once a write succeeds.
       await record(events).catch(() => publish({ hasStorageFailure: true }));
 
@@ -133,6 +133,9 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
       publish({ ...describeDetector(detector, offReason), isPaused: settings.isPaused });
       // An unreadable buffer is not a sign-out, and stopped sources would never wake the app.
       if (storedState === null && !('userId' in requestedSettings)) return;
+      // The sources stay registered, so that they wake the app when location is switched back on.
+      const isWaitingForLocationService = offReason === 'locationService';
+      if (isWaitingForLocationService) return;
       await locationSwitch.setMode(offReason ? 'off' : getSamplingMode(detector));
       await motionSwitch.setMode(!offReason && isMotionGranted());
     });

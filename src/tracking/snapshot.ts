@@ -20,8 +20,9 @@ export function getOffReason(
   if (userId === null) return 'signedOut';
   if (isPaused) return 'paused';
   if (permissions === null) return null;
-  if (permissions.location.status !== 'always') return 'locationPermission';
-  return permissions.isLocationServiceEnabled ? null : 'locationService';
+  // This comes first because iOS reports the permission as denied while the switch is off.
+  if (!permissions.isLocationServiceEnabled) return 'locationService';
+  return permissions.location.status === 'always' ? null : 'locationPermission';
 }
 
 export function describeDetector(

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../utils/createEmitter';
 export type { PendingTrip };
 
 /** When several reasons apply, the first of this list is reported. */
-export type TrackingOffReason = 'signedOut' | 'paused' | 'locationPermission' | 'locationService';
+export type TrackingOffReason = 'signedOut' | 'paused' | 'locationService' | 'locationPermission';
 
 export type TrackingState =
   | { status: 'off'; reason: TrackingOffReason }
