@@ -88,6 +88,16 @@ it('does not restore inVehicle once recognition has confirmed the walk', async (
   expect(getActivities()).toEqual(['inVehicle', 'walking', 'walking']);
 });
 
+it('dates a late sample no earlier than the last step hint, so that it replaces it', async () => {
+  await reportActivity('inVehicle');
+  reportStepCounts([1, 11, 21], 5_000);
+  jest.advanceTimersByTime(8_000);
+
+  await reportActivity('walking');
+
+  expect(handler).toHaveBeenLastCalledWith([{ timestampMs: 23_000, activity: 'walking' }]);
+});
+
 it('ignores isolated steps from road vibration', async () => {
   await reportActivity('inVehicle');
 

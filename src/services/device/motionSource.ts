@@ -11,6 +11,7 @@ const MOTION_TASK_NAME = 'gilmoa-motion';
 export function createDeviceMotionSource(clock: Clock): MotionSource {
   let handleSamples: ((samples: ActivitySample[]) => Promise<void>) | undefined;
   let stopStepHints: Unsubscribe | undefined;
+  let lastHintMs = 0;
 
   // Activity recognition can report `inVehicle` for a minute or more after the user got out.
   // Steps override it while they last; it is then restored, because the user may have been
@@ -21,14 +22,21 @@ export function createDeviceMotionSource(clock: Clock): MotionSource {
     if (!isEnabled) return;
     stopStepHints = watchWalking((isWalking) => {
       const activity = isWalking ? 'walking' : 'inVehicle';
-      void handleSamples?.([{ timestampMs: clock.now(), activity }]);
+      lastHintMs = clock.now();
+      void handleSamples?.([{ timestampMs: lastHintMs, activity }]);
     });
   }
 
   TaskManager.defineTask<MotionActivityTaskData>(MOTION_TASK_NAME, async ({ data }) => {
     const latestSample = data.samples.findLast((sample) => sample.activity !== 'unknown');
     if (latestSample) setStepHintsEnabled(latestSample.activity === 'inVehicle');
-    await handleSamples?.(data.samples);
+    // A sample is dated when its activity began, and the detector drops one older than a hint.
+    await handleSamples?.(
+      data.samples.map(({ timestampMs, activity }) => ({
+        timestampMs: Math.max(timestampMs, lastHintMs),
+        activity,
+      })),
+    );
   });
 
   return {
