@@ -20,8 +20,9 @@ const SAMPLING_OPTIONS: Record<SamplingMode, Location.LocationTaskOptions> = {
     timeInterval: 5 * SECOND_MS,
     // iOS suspends an app that combines low accuracy with a distance filter, and a suspended app
     // gets no activity changes. There the fixes are batched natively and filtered in the task.
+    // Only an omitted `distanceInterval` becomes kCLDistanceFilterNone; 0 is passed on as a filter.
     ...(Platform.OS === 'ios'
-      ? { distanceInterval: 0, deferredUpdatesDistance: IDLE_DISTANCE_M }
+      ? { deferredUpdatesDistance: IDLE_DISTANCE_M }
       : { distanceInterval: IDLE_DISTANCE_M }),
   },
   active: { accuracy: Location.Accuracy.Highest, timeInterval: SECOND_MS, distanceInterval: 0 },
