@@ -7,8 +7,8 @@ test('sign-in leads through the permission prompts to Home', async ({ page, phon
   await phone.signInWithCode(NEW_PHONE);
 
   for (const instruction of [
-    /Allow While Using App/,
-    /Change to Always Allow/,
+    /Trips need precise location/,
+    /is called “Always”/,
     /Motion & Fitness/,
   ]) {
     await expect(phone.getText(instruction)).toBeVisible();

@@ -12,7 +12,8 @@ import { spacing } from '../theme';
 export function PermissionsScreen() {
   const strings = useLocale().permissions;
   const permissions = useTrackerSnapshot((snapshot) => snapshot.permissions);
-  const { performStep, requestNotifications, leaveFlow, isRequesting } = usePermissionFlow();
+  const { performStep, canSkipStep, requestNotifications, leaveFlow, isRequesting } =
+    usePermissionFlow();
   const skipButton = <Button variant="link" label={strings.notNow} onPress={leaveFlow} isCompact />;
 
   if (permissions === null) {
@@ -38,7 +39,7 @@ export function PermissionsScreen() {
             onPress={() => performStep(step)}
             isLoading={isRequesting}
           />
-          {!isComplete && skipButton}
+          {canSkipStep(step) && skipButton}
         </>
       }
     >

@@ -22,7 +22,7 @@ interface PermissionDisclosureProps {
   step: PermissionStep;
 }
 
-/** Says what is collected and why, and what to choose in the system's own words. */
+/** Says what is collected and why, and what the system will ask, in its own words. */
 export function PermissionDisclosure({ step }: PermissionDisclosureProps) {
   const { steps } = useLocale().permissions;
   const { headline, accent, disclosure, instruction } = steps[step];

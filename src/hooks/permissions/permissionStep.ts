@@ -11,6 +11,11 @@ export type PermissionStep =
   | 'motionSettings'
   | 'complete';
 
+/** Whether the step's button shows a system prompt, as opposed to opening Settings. */
+export function isPromptStep(step: PermissionStep): boolean {
+  return step === 'locationPrompt' || step === 'alwaysPrompt' || step === 'motionPrompt';
+}
+
 /** Returns the first requirement of tracking that `permissions` does not meet. */
 export function getPermissionStep(permissions: PermissionSnapshot): PermissionStep {
   const { location, motion, isLocationServiceEnabled } = permissions;

@@ -1,15 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
+import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { hasSeenPermissionsAtom } from '../../state/permissions';
 import { useGoBack } from '../useGoBack';
 import { useRuntime } from '../useRuntime';
 import { useToast } from '../useToast';
-import type { PermissionStep } from './permissionStep';
+import { isPromptStep, type PermissionStep } from './permissionStep';
 
 interface PermissionFlow {
   /** Shows the step's system prompt or opens Settings; leaves the screen when `complete`. */
   performStep(step: PermissionStep): void;
+  canSkipStep(step: PermissionStep): boolean;
   requestNotifications(): void;
   openSettings(): void;
   leaveFlow(): void;
@@ -22,6 +25,7 @@ export function usePermissionFlow(): PermissionFlow {
   const setHasSeenPermissions = useSetAtom(hasSeenPermissionsAtom);
   const goBack = useGoBack();
   const { showError } = useToast();
+  const [lastPerformedStep, setLastPerformedStep] = useState<PermissionStep | null>(null);
 
   const { mutate: runRequest, isPending: isRequesting } = useMutation({
     networkMode: 'always',
@@ -38,6 +42,7 @@ export function usePermissionFlow(): PermissionFlow {
   }
 
   function performStep(step: PermissionStep): void {
+    setLastPerformedStep(step);
     switch (step) {
       case 'locationPrompt':
         return runRequest(permissions.requestForegroundLocation);
@@ -54,8 +59,17 @@ export function usePermissionFlow(): PermissionFlow {
     }
   }
 
+  // App Review requires a disclosure to lead to its prompt, where the user can decline; Google Play
+  // requires a way to decline the disclosure itself. A prompt that fails to show must not trap anyone.
+  function canSkipStep(step: PermissionStep): boolean {
+    if (step === 'complete') return false;
+    const hasPromptEnded = step === lastPerformedStep && !isRequesting;
+    return Platform.OS !== 'ios' || !isPromptStep(step) || hasPromptEnded;
+  }
+
   return {
     performStep,
+    canSkipStep,
     requestNotifications: () => runRequest(permissions.requestNotifications),
     openSettings: () => runRequest(permissions.openSettings),
     leaveFlow,

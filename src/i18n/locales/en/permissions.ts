@@ -1,6 +1,6 @@
 const LOCATION_TEXT = {
-  headline: 'Your location turns',
-  accent: 'trips into points',
+  headline: 'Your location',
+  accent: 'logs your trips',
   disclosure:
     'Gilmoa collects location data to log your trips, score your driving and save where you parked, even when the app is closed or not in use. Routes are stored apart from your name and number.',
 };
@@ -17,7 +17,8 @@ const MOTION_TEXT = {
     'Gilmoa reads your physical activity to notice when a ride starts and when you walk away. Without it, GPS still logs trips, but may miss short ones.',
 };
 
-// Each instruction quotes the labels of that platform's prompt or Settings page.
+// Each instruction quotes the labels of that platform's prompt or Settings page. App Review rejects
+// text before a prompt that offers a reward or tells the user what to answer.
 export const permissions = {
   steps: {
     locationServiceSettings: {
@@ -33,7 +34,7 @@ export const permissions = {
     locationPrompt: {
       ...LOCATION_TEXT,
       instruction: {
-        ios: 'Next, choose “Allow While Using App” and keep Precise on.',
+        ios: 'Your iPhone asks next. Trips need precise location.',
         android: 'Next, choose “Precise” and “While using the app”.',
       },
       action: 'Continue',
@@ -60,7 +61,7 @@ export const permissions = {
     alwaysPrompt: {
       ...ALWAYS_TEXT,
       instruction: {
-        ios: 'Next, choose “Change to Always Allow”.',
+        ios: 'Your iPhone asks next. Background location is called “Always” there.',
         android: 'Next, choose “Allow all the time”, then come back.',
       },
       action: 'Continue',
@@ -76,7 +77,7 @@ export const permissions = {
     motionPrompt: {
       ...MOTION_TEXT,
       instruction: {
-        ios: 'Next, allow Motion & Fitness.',
+        ios: 'Your iPhone asks about Motion & Fitness next.',
         android: 'Next, allow Physical activity.',
       },
       action: 'Continue',

@@ -1,8 +1,8 @@
 import type { Locale } from '../en';
 
 const LOCATION_TEXT = {
-  headline: '위치를 허용하면',
-  accent: '이동이 포인트가 돼요',
+  headline: '위치 정보로',
+  accent: '이동을 기록해요',
   disclosure:
     '길모아는 이동 기록, 운전 점수 계산, 주차 위치 저장을 위해 앱이 닫혀 있거나 사용 중이 아닐 때도 위치 데이터를 수집해요. 경로는 이름, 전화번호와 분리해 보관해요.',
 };
@@ -34,7 +34,7 @@ export const permissions: Locale['permissions'] = {
     locationPrompt: {
       ...LOCATION_TEXT,
       instruction: {
-        ios: '정확한 위치를 켠 채로 ‘앱을 사용하는 동안 허용’을 선택해 주세요.',
+        ios: '다음 화면에서 권한을 물어봐요. 기록에는 정확한 위치가 필요해요.',
         android: '‘정확한 위치’와 ‘앱 사용 중에만 허용’을 선택해 주세요.',
       },
       action: '계속',
@@ -61,7 +61,7 @@ export const permissions: Locale['permissions'] = {
     alwaysPrompt: {
       ...ALWAYS_TEXT,
       instruction: {
-        ios: '다음 화면에서 ‘항상 허용으로 변경’을 선택해 주세요.',
+        ios: '다음 화면에서 권한을 물어봐요. 백그라운드 위치는 ‘항상’으로 표시돼요.',
         android: '다음 화면에서 ‘항상 허용’을 선택하고 돌아와 주세요.',
       },
       action: '계속',
@@ -77,7 +77,7 @@ export const permissions: Locale['permissions'] = {
     motionPrompt: {
       ...MOTION_TEXT,
       instruction: {
-        ios: '다음 화면에서 ‘동작 및 피트니스’를 허용해 주세요.',
+        ios: '다음 화면에서 ‘동작 및 피트니스’ 권한을 물어봐요.',
         android: '다음 화면에서 ‘신체 활동’을 허용해 주세요.',
       },
       action: '계속',
