@@ -1,5 +1,6 @@
 """The app factory and the production entry point of the API: `python -m gilmoa.main`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -62,8 +63,11 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
 
 
 def serve_app(settings: Settings, dependencies: Dependencies) -> None:
+    app = create_app(settings, dependencies)
+    # Otherwise each full garbage collection pauses all requests to scan the imported modules.
+    gc.freeze()
     uvicorn.run(
-        create_app(settings, dependencies),
+        app,
         host=settings.host,
         port=settings.port,
         forwarded_allow_ips=settings.trusted_proxies,
