@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
@@ -42,7 +43,9 @@ class ModeChangeRequest(ApiModel):
     mode: TripMode
 
 
-class Coordinate(ApiModel):
+# Not a model: a page of trips has hundreds, and they need no validation.
+@dataclass(slots=True)
+class Coordinate:
     lat: float
     lon: float
 
