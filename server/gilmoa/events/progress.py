@@ -25,13 +25,19 @@ AGGREGATE_BY_RULE_KIND = {
 async def measure_trip_progress(
     session: AsyncSession, *, user_id: UUID, event_ids: Sequence[UUID]
 ) -> dict[UUID, float]:
-    """Return the progress in the unit of each event's rule. Events without a trip are absent."""
+    """Return the progress in the unit of each event's rule."""
     rule_kind = func.split_part(Event.rule, ":", 1)
+    # A subquery per event reads only that event's period, where a join reads all of the trips.
+    progress = select(case(AGGREGATE_BY_RULE_KIND, value=rule_kind, else_=0)).where(
+        Trip.user_id == user_id,
+        Trip.state == TripState.SCORED,
+        Trip.start_at >= Event.start_at,
+        Trip.start_at < Event.end_at,
+    )
     rows = await session.execute(
-        select(Event.id, case(AGGREGATE_BY_RULE_KIND, value=rule_kind, else_=0))
-        .join(Trip, (Trip.start_at >= Event.start_at) & (Trip.start_at < Event.end_at))
-        .where(Event.id.in_(event_ids), Trip.user_id == user_id, Trip.state == TripState.SCORED)
-        .group_by(Event.id)
+        select(Event.id, func.coalesce(progress.scalar_subquery(), 0)).where(
+            Event.id.in_(event_ids)
+        )
     )
     return {event_id: _floor_to_tenths(total) for event_id, total in rows}
 

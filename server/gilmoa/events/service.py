@@ -91,7 +91,7 @@ async def _describe_events(
     return [
         _describe_event(
             event,
-            progress=progress_by_event_id.get(event.id, 0),
+            progress=progress_by_event_id[event.id],
             claim=claim_by_event_id.get(event.id),
             now=now,
         )
