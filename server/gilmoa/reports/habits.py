@@ -12,7 +12,6 @@ from gilmoa.reports.schemas import CostliestHabit
 from gilmoa.reports.totals import EVENT_COUNT_COLUMNS
 from gilmoa.scoring.events import EventType
 from gilmoa.scoring.grade import SCORE_WINDOW, calculate_grade
-from gilmoa.scoring.mode import TripMode
 from gilmoa.scoring.rounding import round_half_up
 from gilmoa.scoring.scores import calculate_safety_score
 from gilmoa.trips.models import Trip
@@ -67,7 +66,8 @@ async def _list_recent_drives(
     rows = await session.execute(
         select(Trip.distance_km, Trip.safety_score, *EVENT_COUNT_COLUMNS.values()).where(
             Trip.user_id == user_id,
-            Trip.mode == TripMode.CAR,
+            # Only car trips have one. A condition on `mode` would select the index on `end_at`.
+            Trip.safety_score.is_not(None),
             Trip.start_at >= now - SCORE_WINDOW,
             Trip.start_at < now,
         )
@@ -75,7 +75,6 @@ async def _list_recent_drives(
     return [
         Drive(distance_km, safety_score, dict(zip(EVENT_COUNT_COLUMNS, counts, strict=True)))
         for distance_km, safety_score, *counts in rows
-        if safety_score is not None
     ]
 
 
