@@ -49,9 +49,19 @@ class Content(Base):
         raise NotImplementedError
 
 
+def create_hidden_index(table_name: str) -> Index:
+    """Hidden content is rare, so the operator's list of it would otherwise scan the table."""
+    is_hidden = text("hide_action_id IS NOT NULL")
+    return Index(f"ix_{table_name}_hidden", "created_at", "id", postgresql_where=is_hidden)
+
+
 class Post(Content):
     __tablename__ = "posts"
-    __table_args__ = (Index(None, "created_at", "id"), Index(None, "topic", "created_at", "id"))
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "topic", "created_at", "id"),
+        create_hidden_index("posts"),
+    )
 
     topic: Mapped[Topic]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
@@ -67,7 +77,7 @@ class Post(Content):
 
 class Comment(Content):
     __tablename__ = "comments"
-    __table_args__ = (Index(None, "post_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "post_id", "created_at", "id"), create_hidden_index("comments"))
 
     post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
 

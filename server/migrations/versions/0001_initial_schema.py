@@ -435,6 +435,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_index(
+        "ix_posts_hidden",
+        "posts",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("hide_action_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_posts_topic_created_at_id"), "posts", ["topic", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_posts_user_id"), "posts", ["user_id"], unique=False)
@@ -680,6 +687,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
     )
     op.create_index(
+        "ix_comments_hidden",
+        "comments",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("hide_action_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_comments_post_id_created_at_id"),
         "comments",
         ["post_id", "created_at", "id"],
@@ -889,6 +903,11 @@ def downgrade() -> None:
     op.drop_table("notification_reads")
     op.drop_index(op.f("ix_comments_user_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_post_id_created_at_id"), table_name="comments")
+    op.drop_index(
+        "ix_comments_hidden",
+        table_name="comments",
+        postgresql_where=sa.text("hide_action_id IS NOT NULL"),
+    )
     op.drop_table("comments")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
@@ -917,6 +936,11 @@ def downgrade() -> None:
     op.drop_table("quiz_entries")
     op.drop_index(op.f("ix_posts_user_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_topic_created_at_id"), table_name="posts")
+    op.drop_index(
+        "ix_posts_hidden",
+        table_name="posts",
+        postgresql_where=sa.text("hide_action_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
     op.drop_table("posts")
     op.drop_index(op.f("ix_point_entries_user_id_created_at_id"), table_name="point_entries")
