@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from gilmoa.traffic.jobs import aggregate_traffic
-from gilmoa.traffic.service import TrafficRow, stream_traffic_rows
+from gilmoa.traffic.service import TrafficRow, stream_traffic_batches
 from tests.trips.factories import build_track_points, upload_trip
 
 TUESDAY_MORNING = datetime.fromisoformat("2027-01-05T08:10+09:00")
@@ -33,7 +33,7 @@ def aggregate_and_export(context, clock, transaction, four_drivers):
     async def run_job_and_list_rows():
         await aggregate_traffic(context, clock.now())
         async with transaction() as session:
-            return [row async for row in stream_traffic_rows(session)]
+            return [row async for rows in stream_traffic_batches(session) for row in rows]
 
     return run_job_and_list_rows
 

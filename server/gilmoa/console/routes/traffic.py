@@ -10,7 +10,7 @@ from gilmoa.console.rendering import build_download_headers, format_csv_row
 from gilmoa.dependencies import Context, Now
 from gilmoa.traffic.cells import CELL_SIZE_DEGREES, TRIMMED_DISTANCE_M
 from gilmoa.traffic.jobs import MIN_USER_COUNT, TRAFFIC_WINDOW
-from gilmoa.traffic.service import TrafficRow, stream_traffic_rows
+from gilmoa.traffic.service import TrafficRow, stream_traffic_batches
 
 router = APIRouter(prefix="/traffic")
 
@@ -33,12 +33,12 @@ async def show_traffic(page: ConsolePage) -> Response:
 async def export_traffic(context: Context, now: Now) -> Response:
     """Every cell is a number, so none can become a formula."""
 
-    async def generate_lines() -> AsyncIterator[str]:
+    async def generate_chunks() -> AsyncIterator[str]:
         yield format_csv_row(TrafficRow._fields)
         # The page's session closes before the body is sent.
         async with context.session_factory() as session:
-            async for row in stream_traffic_rows(session):
-                yield format_csv_row(row)
+            async for rows in stream_traffic_batches(session):
+                yield "".join(map(format_csv_row, rows))
 
     headers = build_download_headers(f"gilmoa-traffic-{get_seoul_date(now)}.csv")
-    return StreamingResponse(generate_lines(), headers=headers)
+    return StreamingResponse(generate_chunks(), headers=headers)
