@@ -85,6 +85,30 @@ it("does not show the cached points of yesterday as today's", async () => {
   expect(screen.queryByText('+72 P')).toBeNull();
 });
 
+describe('when midnight passes while Home is open', () => {
+  const nowMs = Date.parse('2027-01-11T23:59:50+09:00');
+
+  it('loads the grade of the new day', async () => {
+    const { server } = await renderHome(TODAY, { nowMs });
+    await screen.findByLabelText('Grade A');
+    server.handle('get', '/home', () => buildHomeSummary({ date: '2027-01-12' }));
+
+    await advanceTime(11_000);
+
+    expect(await screen.findByLabelText('Grade D')).toBeVisible();
+  });
+
+  it("resets today's points without a response from the server", async () => {
+    const { server } = await renderHome(TODAY, { nowMs });
+    await screen.findByText('+72 P');
+    server.refuse('get', '/home');
+
+    await advanceTime(11_000);
+
+    expect(screen.getByText('0 P')).toBeVisible();
+  });
+});
+
 it('offers a retry when the summary fails to load', async () => {
   const server = createDefaultApiServer();
   server.refuse('get', '/home');

@@ -4,6 +4,7 @@ import { useNotificationTaps } from '../../hooks/notifications/useNotificationTa
 import { usePushRegistration } from '../../hooks/notifications/usePushRegistration';
 import { useQuizReminders } from '../../hooks/quiz/useQuizReminders';
 import { useTrackerLifecycle } from '../../hooks/tracking/useTrackerLifecycle';
+import { useRefetchAtMidnight } from '../../hooks/useRefetchAtMidnight';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
 /** Mounted for as long as a user is signed in. */
@@ -12,5 +13,6 @@ export function SignedInNavigator() {
   usePushRegistration();
   useNotificationTaps();
   useQuizReminders();
+  useRefetchAtMidnight();
   return <Stack screenOptions={useStackOptions()} />;
 }
