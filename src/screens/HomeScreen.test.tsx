@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { createDefaultApiServer } from '../../test/apiServer';
 import { buildHomeSummary, buildStanding } from '../../test/apiServer/routes/reports';
 import { advanceTime, renderApp, TEST_NOW_MS } from '../../test/renderApp';
+import { bufferTrip, buildPendingTrip } from '../../test/tracking/pendingTrips';
 
 const TODAY = { earnedPoints: 72, basePoints: 36, bonusRemainingKm: 13.2 };
 const GRADE_A = { grade: 'A', bonusPercent: 100, safetyScore: 93, qualifyingDistanceKm: 50 };
@@ -20,6 +21,13 @@ function renderFromCache(today) {
   server.handle('get', '/home', () => new Promise(() => {}));
   const prepare = ({ queryClient }) =>
     queryClient.setQueryData(['home'], buildHomeSummary(today), { updatedAt: 1 });
+  return renderApp('/', { server, prepare });
+}
+
+function renderWithPendingTrip(overrides = {}) {
+  const server = createDefaultApiServer();
+  server.refuse('post', '/trips/{id}/points');
+  const prepare = (runtime) => bufferTrip(runtime, buildPendingTrip(overrides));
   return renderApp('/', { server, prepare });
 }
 
@@ -137,4 +145,17 @@ it('shows the distance and the running time of the trip in progress', async () =
   expect(screen.getByRole('heading', { name: 'Trip in progress' })).toBeVisible();
   expect(screen.getByText('1.2 km')).toBeVisible();
   expect(screen.getByText(/^2:0[56]$/)).toBeVisible();
+});
+
+it('says that a finished trip is waiting for its upload', async () => {
+  await renderWithPendingTrip();
+
+  expect(await screen.findByText('1 trip saved on this phone')).toBeVisible();
+});
+
+it('promises no points for a trip that the server refused', async () => {
+  await renderWithPendingTrip({ refusalMessage: 'This trip is over the limit.' });
+  await screen.findByText("Today's points");
+
+  expect(screen.queryByText('Points arrive after the upload.')).toBeNull();
 });

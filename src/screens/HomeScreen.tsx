@@ -5,6 +5,7 @@ import { EventBanners } from '../components/events/EventBanners';
 import { GradeCard } from '../components/grade/GradeCard';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { LiveTripCard } from '../components/home/LiveTripCard';
+import { PendingTripsNotice } from '../components/home/PendingTripsNotice';
 import { PointsCard } from '../components/home/PointsCard';
 import { ParkingCard } from '../components/parking/ParkingCard';
 import { QuizCard } from '../components/quiz/QuizCard';
@@ -25,6 +26,7 @@ export function HomeScreen() {
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         <TrackingBanner />
         <LiveTripCard />
+        <PendingTripsNotice />
         <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
           {(summary) => (
             <>

@@ -5,6 +5,8 @@ export const home = {
   tripInProgress: 'Trip in progress',
   tripEndsByItself: 'It ends by itself when you arrive.',
   elapsedTime: 'Time',
+  pendingTrips: (count: number) => `${count} ${count === 1 ? 'trip' : 'trips'} saved on this phone`,
+  pendingTripsHint: 'Points arrive after the upload.',
   todaysPoints: "Today's points",
   balance: (points: string) => `Balance ${points}`,
   nextBonus: (distance: string, points: string) => `${distance} more today for a ${points} bonus`,

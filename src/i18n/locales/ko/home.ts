@@ -7,6 +7,8 @@ export const home: Locale['home'] = {
   tripInProgress: '이동 중이에요',
   tripEndsByItself: '도착하면 자동으로 저장돼요.',
   elapsedTime: '시간',
+  pendingTrips: (count) => `이동 ${count}건을 저장했어요`,
+  pendingTripsHint: '업로드되면 포인트가 들어와요.',
   todaysPoints: '오늘 모은 포인트',
   balance: (points) => `보유 포인트 ${points}`,
   nextBonus: (distance, points) => `오늘 ${distance} 더 가면 보너스 ${points}`,
