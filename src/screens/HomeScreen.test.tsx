@@ -6,7 +6,14 @@ import { advanceTime, renderApp, TEST_NOW_MS } from '../../test/renderApp';
 import { bufferTrip, buildPendingTrip } from '../../test/tracking/pendingTrips';
 
 const TODAY = { earnedPoints: 72, basePoints: 36, bonusRemainingKm: 13.2 };
-const GRADE_A = { grade: 'A', bonusPercent: 100, safetyScore: 93, qualifyingDistanceKm: 50 };
+const GRADE_A = {
+  grade: 'A',
+  bonusPercent: 100,
+  safetyScore: 93,
+  ecoScore: 41,
+  qualifyingDistanceKm: 50,
+};
+const LOCATION_DENIED = { location: { status: 'denied', canAskAgain: false } };
 
 function renderHome(today = TODAY, options = {}) {
   const server = createDefaultApiServer();
@@ -130,7 +137,7 @@ it('offers a retry when the summary fails to load', async () => {
 });
 
 it('does not say that tracking is ready while location is refused', async () => {
-  await renderHome(TODAY, { permissions: { location: { status: 'denied', canAskAgain: false } } });
+  await renderHome(TODAY, { permissions: LOCATION_DENIED });
 
   expect(await screen.findByText('Tracking off')).toBeVisible();
   expect(screen.queryByText('Ready to track')).toBeNull();
@@ -158,4 +165,25 @@ it('promises no points for a trip that the server refused', async () => {
   await screen.findByText("Today's points");
 
   expect(screen.queryByText('Points arrive after the upload.')).toBeNull();
+});
+
+describe('the hint to the first trip', () => {
+  const HINT = 'Just drive or ride transit';
+
+  it('is shown to a new account', async () => {
+    await renderApp('/');
+
+    expect(await screen.findByText(HINT)).toBeVisible();
+  });
+
+  it.each([
+    ['after a scored trip', () => renderHome()],
+    ['while a trip waits for its upload', () => renderWithPendingTrip()],
+    ['while tracking is off', () => renderApp('/', { permissions: LOCATION_DENIED })],
+  ])('is hidden %s', async (_, render) => {
+    await render();
+    await screen.findByText("Today's points");
+
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
 });

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 
 import { EventBanners } from '../components/events/EventBanners';
 import { GradeCard } from '../components/grade/GradeCard';
+import { FirstTripNotice } from '../components/home/FirstTripNotice';
 import { HomeHeader } from '../components/home/HomeHeader';
 import { LiveTripCard } from '../components/home/LiveTripCard';
 import { PendingTripsNotice } from '../components/home/PendingTripsNotice';
@@ -30,6 +31,7 @@ export function HomeScreen() {
         <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
           {(summary) => (
             <>
+              <FirstTripNotice standing={summary.standing} />
               <PointsCard summary={summary} />
               <GradeCard standing={summary.standing} onPress={() => router.push('/grade')} />
             </>

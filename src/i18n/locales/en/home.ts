@@ -2,6 +2,8 @@ export const home = {
   greeting: (nickname: string) => `Hi, ${nickname}`,
   ready: 'Ready to track',
   recording: 'Recording',
+  firstTrip: 'Just drive or ride transit',
+  firstTripHint: 'Your trip logs itself and earns 1 P per km.',
   tripInProgress: 'Trip in progress',
   tripEndsByItself: 'It ends by itself when you arrive.',
   elapsedTime: 'Time',
