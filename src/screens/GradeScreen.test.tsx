@@ -36,6 +36,15 @@ it('names the costliest habit with the score and grade without it', async () => 
   expect(screen.getByText(/you would be grade A/)).toBeVisible();
 });
 
+it('shows no forecast for a habit that costs less than a point', async () => {
+  await renderGrade(GRADE_B, {
+    costliestHabit: { type: 'speeding', eventCount: 1, safetyScoreWithout: 88, gradeWithout: 'B' },
+  });
+  await screen.findByRole('heading', { name: 'Speeding · once' });
+
+  expect(screen.queryByText('Without it')).toBeNull();
+});
+
 it('lists the threshold and the bonus of a grade', async () => {
   await renderGrade(GRADE_B);
 

@@ -11,9 +11,12 @@ interface ScoreForecastProps {
   forecastScore: number;
 }
 
+/** Nothing if the change is too small to alter the rounded score. */
 export function ScoreForecast({ score, forecastLabel, forecastScore }: ScoreForecastProps) {
   const { report } = useLocale();
   const { formatScore } = useFormatter();
+  if (forecastScore === score) return null;
+
   return (
     <Card background="surfaceInset" style={styles.card}>
       <Stat label={report.currentScore} value={formatScore(score)} variant="figure" />
