@@ -45,6 +45,12 @@ it('shows no forecast for a habit that costs less than a point', async () => {
   expect(screen.queryByText('Without it')).toBeNull();
 });
 
+it('explains the eco score 0 of a car-only user', async () => {
+  await renderGrade({ ...GRADE_B, ecoScore: 0 });
+
+  expect(await screen.findByRole('heading', { name: 'Why your eco score is 0' })).toBeVisible();
+});
+
 it('lists the threshold and the bonus of a grade', async () => {
   await renderGrade(GRADE_B);
 

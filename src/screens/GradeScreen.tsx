@@ -5,6 +5,7 @@ import { GradeLevelRow } from '../components/grade/GradeLevelRow';
 import { HabitCard } from '../components/grade/HabitCard';
 import { QualifyingCard } from '../components/grade/QualifyingCard';
 import { TrendCard } from '../components/grade/TrendCard';
+import { InsightCard } from '../components/report/InsightCard';
 import {
   ListGroup,
   ListRow,
@@ -33,6 +34,14 @@ export function GradeScreen() {
               <GradeCard standing={details.standing} />
               <QualifyingCard standing={details.standing} />
               <HabitCard details={details} />
+              {details.standing.ecoScore === 0 && (
+                <InsightCard
+                  icon="leaf"
+                  color="positive"
+                  title={report.carbon.zeroScoreTitle}
+                  message={report.carbon.zeroScoreMessage}
+                />
+              )}
               <SectionHeader title={report.grade.trend} />
               <TrendCard details={details} />
               <SectionHeader title={report.grade.levels} />
