@@ -61,6 +61,15 @@ describe('Report', () => {
     expect(screen.getByLabelText('−9 from the week before')).toBeVisible();
   });
 
+  it.each([
+    ['an ended week as a decrease', LAST_WEEK_URL, '−150 km from the week before'],
+    ['the running week beside the previous total', '/report', '250 km the week before'],
+  ])('shows the shorter distance of %s', async (_, url, expectedText) => {
+    await renderReport(url, { ...MIXED_WEEK, previous: { tripCount: 9, distanceKm: 250 } });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
   it('describes a score chart without the days that have no score', async () => {
     await renderReport(LAST_WEEK_URL);
 

@@ -1,6 +1,7 @@
 import type { Report } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
 import type { DaySelection } from '../charts/DayChart';
 import { Card, Column, Text } from '../ui';
 import { DayDetails } from './DayDetails';
@@ -14,11 +15,14 @@ interface DistanceCardProps extends DaySelection {
 export function DistanceCard({ report, ...selection }: DistanceCardProps) {
   const strings = useLocale().report;
   const { formatDistance, formatSignedNumber } = useFormatter();
+  const today = useToday();
   const { range, current, previous, days } = report;
   const selectedDay = days.find((day) => day.date === selection.selectedDate);
   const changeKm = Math.round(current.distanceKm - previous.distanceKm);
+  // A period that is still running has not fallen short of the previous one yet.
+  const isCatchingUp = changeKm < 0 && current.endDate >= today;
   const comparison =
-    changeKm === 0
+    changeKm === 0 || isCatchingUp
       ? strings.previousValue[range](formatDistance(previous.distanceKm))
       : strings.change[range](`${formatSignedNumber(changeKm)} km`);
 
