@@ -94,6 +94,12 @@ describe('Report', () => {
     expect(screen.getByText('No trips on this day')).toBeVisible();
   });
 
+  it('names the year of a week in an earlier year', async () => {
+    await renderReport('/report?range=week&startDate=2026-12-21');
+
+    expect(await screen.findByText('Dec 21 – Dec 27, 2026')).toBeVisible();
+  });
+
   it('cannot step past the current period', async () => {
     await renderReport('/report');
 

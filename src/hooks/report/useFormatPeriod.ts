@@ -1,17 +1,22 @@
 import type { ReportPeriod } from '../../api/reports';
 import { useFormatter } from '../useFormatter';
+import { useLocale } from '../useLocale';
 import { useToday } from '../useToday';
 
-const DATE_WITH_YEAR = { year: '2-digit', month: 'numeric', day: 'numeric' } as const;
-
 export function useFormatPeriod(): (period: ReportPeriod) => string {
+  const { report } = useLocale();
   const { formatDate } = useFormatter();
-  const currentYear = new Date(useToday()).getUTCFullYear();
+  const currentYear = getYear(useToday());
 
   return ({ range, startDate, endDate }) => {
     if (range === 'month') return formatDate(startDate, { year: 'numeric', month: 'long' });
-    const options = new Date(endDate).getUTCFullYear() === currentYear ? undefined : DATE_WITH_YEAR;
     const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-    return dates.map((date) => formatDate(date, options)).join(' – ');
+    const text = dates.map((date) => formatDate(date)).join(' – ');
+    const years = { start: getYear(startDate), end: getYear(endDate) };
+    return years.end === currentYear ? text : report.datesWithYear(text, years);
   };
+}
+
+function getYear(date: string): number {
+  return new Date(date).getUTCFullYear();
 }

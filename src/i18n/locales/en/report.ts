@@ -4,6 +4,7 @@ export const report = {
   ranges: { week: 'Week', month: 'Month', custom: 'Custom' },
   periodSteps: { previous: 'Previous period', next: 'Next period' },
   daySteps: { previous: 'Previous day', next: 'Next day' },
+  datesWithYear: (dates: string, years: { start: number; end: number }) => `${dates}, ${years.end}`,
   thisWeek: 'This week',
   distance: 'Distance',
   safetyScore: 'Safety',

@@ -6,6 +6,7 @@ export const report: Locale['report'] = {
   ranges: { week: '주간', month: '월간', custom: '직접 선택' },
   periodSteps: { previous: '이전 기간', next: '다음 기간' },
   daySteps: { previous: '이전 날', next: '다음 날' },
+  datesWithYear: (dates, years) => `${years.start % 100}년 ${dates}`,
   thisWeek: '이번 주',
   distance: '이동 거리',
   safetyScore: '안전',
