@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createDefaultApiServer, Refusal } from '../../test/apiServer';
 import { buildReport, NO_CARBON } from '../../test/apiServer/routes/reports';
@@ -142,6 +143,16 @@ describe('Report', () => {
     await pressButton('Choose dates');
 
     expect(await screen.findByRole('button', { name: 'January 12, 2027' })).toBeDisabled();
+  });
+
+  it("keeps the calendar's English-only month announcement from screen readers", async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await renderReport('/report');
+    await pressButton('Choose dates');
+
+    await pressButton('Previous month');
+
+    expect(announce).not.toHaveBeenCalledWith('December 2026');
   });
 
   it('leads from an empty period to the previous one', async () => {

@@ -56,7 +56,9 @@ export function RangePicker({ initialDate, onSubmit }: RangePickerProps) {
         />
         <DayAxis dates={listDates(getCalendarPeriod('week', initialDate))} />
         <Calendar
-          initialDate={month.startDate}
+          // A change of `initialDate` would announce the month to screen readers in English.
+          key={month.startDate}
+          current={month.startDate}
           firstDay={MONDAY}
           hideExtraDays
           disableMonthChange

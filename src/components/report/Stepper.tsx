@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-
-import { IconButton, Row, Text } from '../ui';
+import { Column, IconButton, Row, Text } from '../ui';
 
 interface StepperProps {
   title: string;
@@ -20,9 +18,12 @@ export function Stepper({ title, labels, hasPrevious = true, hasNext, onStep }: 
         isDisabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.title}>
-        {title}
-      </Text>
+      {/* The native Text ignores aria-live. */}
+      <Column isFlexible aria-live="polite">
+        <Text variant="bodyStrong" align="center">
+          {title}
+        </Text>
+      </Column>
       <IconButton
         icon="chevron-forward"
         color="onSurfaceVariant"
@@ -33,7 +34,3 @@ export function Stepper({ title, labels, hasPrevious = true, hasNext, onStep }: 
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});
