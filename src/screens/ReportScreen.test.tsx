@@ -77,6 +77,12 @@ describe('Report', () => {
     expect(await screen.findByLabelText('Eco by day. Jan 4: 54, Jan 6: 0')).toBeVisible();
   });
 
+  it("gives the lowest and highest day of a month's score chart", async () => {
+    await renderReport('/report?range=month');
+
+    expect(await screen.findByText('Low 0 · High 54')).toBeVisible();
+  });
+
   it('shows the values of a tapped day', async () => {
     await renderReport(LAST_WEEK_URL);
 

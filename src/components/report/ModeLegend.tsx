@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import type { ReportDay } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
+import { spacing } from '../../theme';
 import { LegendItem } from '../charts/LegendItem';
 import { Row } from '../ui';
 import { CHART_MODES, MODE_COLORS } from './chartColors';
@@ -13,7 +16,7 @@ export function ModeLegend({ distanceKmByMode }: ModeLegendProps) {
   const { common } = useLocale();
   const { formatDistance } = useFormatter();
   return (
-    <Row gap="md" isWrapping>
+    <Row gap="md" isWrapping style={styles.legend}>
       {CHART_MODES.filter((mode) => distanceKmByMode[mode] > 0).map((mode) => (
         <LegendItem
           key={mode}
@@ -24,3 +27,7 @@ export function ModeLegend({ distanceKmByMode }: ModeLegendProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { rowGap: spacing.xs },
+});

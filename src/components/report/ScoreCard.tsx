@@ -22,17 +22,24 @@ export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreC
   const strings = useLocale().report;
   const { formatScore, formatWeekdayDate } = useFormatter();
   const score = report.current[scoreName];
-  const selectedDay = report.days.find((day) => day.date === selection.selectedDate);
+  const days = report.days.map((day) => ({ date: day.date, score: day[scoreName] }));
+
+  /** The chart has no value axis, so this text gives its scale. */
+  function describeScores(): string | null {
+    const selectedDay = days.find((day) => day.date === selection.selectedDate);
+    if (selectedDay && selectedDay.score !== null) {
+      return `${formatWeekdayDate(selectedDay.date)} · ${selectedDay.score}`;
+    }
+    const dayScores = days.flatMap((day) => day.score ?? []);
+    if (dayScores.length < 2) return null;
+    return strings.scoreRange(Math.min(...dayScores), Math.max(...dayScores));
+  }
 
   return (
     <Card style={[styles.card, isCompact && styles.compact]}>
       <Row justify="space-between">
         <Text variant="caption">{strings[scoreName]}</Text>
-        {selectedDay && selectedDay[scoreName] !== null && !isCompact && (
-          <Text variant="captionStrong">
-            {formatWeekdayDate(selectedDay.date)} · {formatScore(selectedDay[scoreName])}
-          </Text>
-        )}
+        {!isCompact && <Text variant="caption">{describeScores()}</Text>}
       </Row>
       <Row gap="xs" align="baseline">
         <Text variant="figure">{formatScore(score)}</Text>
@@ -47,13 +54,13 @@ export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreC
       ) : (
         <ScoreLineChart
           title={strings[scoreName]}
-          days={report.days.map((day) => ({ date: day.date, score: day[scoreName] }))}
+          days={days}
           color={SCORE_COLORS[scoreName]}
           height={isCompact ? chartSizes.smallHeight : chartSizes.mediumHeight}
           {...selection}
         />
       )}
-      {score !== null && !isCompact && <DayAxis dates={report.days.map((day) => day.date)} />}
+      {score !== null && !isCompact && <DayAxis dates={days.map((day) => day.date)} />}
     </Card>
   );
 }

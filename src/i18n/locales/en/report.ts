@@ -22,6 +22,7 @@ export const report = {
     custom: (value: string) => `${value} the period before`,
   },
   chartSummary: (title: string, values: string[]) => `${title} by day. ${values.join(', ')}`,
+  scoreRange: (lowest: number, highest: number) => `Low ${lowest} · High ${highest}`,
   noTripsOnDay: 'No trips on this day',
   noCarTrips: 'Only car trips get a safety score.',
   eventRates: 'Events per 100 km',
