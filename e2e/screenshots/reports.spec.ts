@@ -32,6 +32,42 @@ test('Home during a trip', async ({ page, phone, strings: { home } }) => {
   await captureScreen(page, 'home-recording');
 });
 
+test('Home after an offline trip and after midnight', async ({
+  page,
+  phone,
+  strings: { home },
+}) => {
+  await phone.openSignedIn('/');
+  await expect(phone.getText(home.todaysPoints)).toBeVisible();
+
+  await phone.setOnline(false);
+  await replayScenario(phone, 'drive');
+  await expect(phone.getText(home.pendingTrips(1))).toBeVisible();
+  await captureScreen(page, 'home-pending-trip');
+
+  await phone.setOnline(true);
+  await expect(phone.getText(home.pendingTrips(1))).toBeHidden();
+  await phone.setTime('2027-01-15T00:00:00+09:00');
+  await expect(phone.getText(home.capProgress(0, '100 P'))).toBeVisible();
+  await captureScreen(page, 'home-midnight');
+});
+
+test('Home with tracking off', async ({ page, phone, strings: { home } }) => {
+  const permissions = { location: { status: 'denied', canAskAgain: false } };
+  await phone.openSignedIn('/', { permissions });
+  await expect(phone.getText(home.todaysPoints)).toBeVisible();
+  await captureScreen(page, 'home-tracking-off');
+});
+
+test('Home with the longest nickname', async ({ api, page, phone, strings: { home } }) => {
+  const nickname = '매일아침한강다리를건너출근하는안전운전자';
+  await phone.openSignedIn('/');
+  await api.patch('/me', { headers: phone.authorization, data: { nickname } });
+  await phone.open('/');
+  await expect(phone.getText(home.greeting(nickname))).toBeVisible();
+  await captureScreen(page, 'home-long-nickname');
+});
+
 test('the reports of a commuter', async ({ page, phone, strings: { report } }) => {
   await phone.openSignedIn('/report?range=week&startDate=2027-01-04');
   await expect(phone.getText(report.eventRates)).toBeVisible();
@@ -72,6 +108,10 @@ test('a new account before and after its first drive', async ({ page, phone, str
   await phone.open('/report/carbon?range=month');
   await expect(phone.getText(report.carbon.zeroScoreTitle)).toBeVisible();
   await captureScreen(page, 'report-carbon-car-only', FULL_HEIGHT);
+
+  await phone.open('/grade');
+  await expect(phone.getText(report.carbon.zeroScoreTitle)).toBeVisible();
+  await captureScreen(page, 'grade-car-only', FULL_HEIGHT);
 });
 
 test('loading and failure', async ({ apiUrl, page, phone, strings: { common } }) => {
