@@ -4,6 +4,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
 import { chartSizes, spacing, typography, type ColorName } from '../../theme';
+import { clamp } from '../../utils/clamp';
 import { DAYS_PER_WEEK } from '../../utils/reportPeriod';
 import { DayChart, type DaySelection } from './DayChart';
 import { buildLinePath, getScoreDomain } from './geometry';
@@ -37,8 +38,11 @@ export function ScoreLineChart({
     .map(({ date, score }) => `${formatDate(date)}: ${score}`);
 
   function renderLine(columnWidth: number) {
+    // A column of a long period is narrower than the selected day's dot.
+    const getX = (index: number) =>
+      clamp((index + 0.5) * columnWidth, inset, days.length * columnWidth - inset);
     const points = days.map(({ score }, index) =>
-      score === null ? null : { x: (index + 0.5) * columnWidth, y: getY(score) },
+      score === null ? null : { x: getX(index), y: getY(score) },
     );
     return (
       <>

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ReportDay } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme';
 import { LegendItem } from '../charts/LegendItem';
-import { Row } from '../ui';
 import { CHART_MODES, MODE_COLORS } from './chartColors';
 
 interface ModeLegendProps {
@@ -16,7 +15,7 @@ export function ModeLegend({ distanceKmByMode }: ModeLegendProps) {
   const { common } = useLocale();
   const { formatDistance } = useFormatter();
   return (
-    <Row gap="md" isWrapping style={styles.legend}>
+    <View style={styles.legend}>
       {CHART_MODES.filter((mode) => distanceKmByMode[mode] > 0).map((mode) => (
         <LegendItem
           key={mode}
@@ -24,10 +23,10 @@ export function ModeLegend({ distanceKmByMode }: ModeLegendProps) {
           label={`${common.modes[mode]} ${formatDistance(distanceKmByMode[mode])}`}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
 });
