@@ -3,7 +3,7 @@ export const home = {
   ready: 'Ready to track',
   recording: 'Recording',
   firstTrip: 'Just drive or ride transit',
-  firstTripHint: 'Your trip logs itself and earns 1 P per km.',
+  firstTripHint: 'Your trip logs itself and earns points.',
   tripInProgress: 'Trip in progress',
   tripEndsByItself: 'It ends by itself when you arrive.',
   elapsedTime: 'Time',

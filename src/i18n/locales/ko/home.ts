@@ -5,7 +5,7 @@ export const home: Locale['home'] = {
   ready: '기록 대기 중',
   recording: '기록 중',
   firstTrip: '평소처럼 이동해 보세요',
-  firstTripHint: '자동으로 기록되고 1 km에 1 P씩 쌓여요.',
+  firstTripHint: '알아서 기록하고 포인트를 드려요.',
   tripInProgress: '이동 중이에요',
   tripEndsByItself: '도착하면 자동으로 저장돼요.',
   elapsedTime: '시간',
