@@ -8,9 +8,9 @@ import psutil
 from httpx2 import AsyncClient, Limits
 
 from tests.failures.entry_point import run_server
+from tests.failures.loopback import LOOPBACK_HOST
 from tests.failures.waiting import WAIT_TIMEOUT_S, wait_until
 
-LOOPBACK_HOST = "127.0.0.1"
 # Small, so that parallel test runs stay within PostgreSQL's default of 100 connections.
 POOL_SIZE = 4
 

@@ -7,7 +7,7 @@ from functools import partial
 import psycopg
 from sqlalchemy import make_url
 
-from tests.failures.processes import LOOPBACK_HOST
+from tests.failures.loopback import LOOPBACK_HOST, serve_on_loopback
 
 READ_SIZE_BYTES = 65_536
 
@@ -63,13 +63,9 @@ class TcpProxy:
 @asynccontextmanager
 async def run_proxy(open_upstream):
     proxy = TcpProxy(open_upstream)
-    server = await asyncio.start_server(proxy.handle_connection, LOOPBACK_HOST, 0)
-    proxy.port = server.sockets[0].getsockname()[1]
-    try:
+    async with serve_on_loopback(proxy.handle_connection) as proxy.port:
         yield proxy
-    finally:
-        server.close()
-        proxy.cut_connections()
+    proxy.cut_connections()
 
 
 def run_api_proxy(api_port):

@@ -5,7 +5,7 @@ import email
 import re
 from contextlib import asynccontextmanager, suppress
 
-from tests.failures.processes import LOOPBACK_HOST
+from tests.failures.loopback import serve_on_loopback
 
 READY_GREETING = b"220 Ready\r\n"
 
@@ -46,9 +46,5 @@ class SmtpServer:
 @asynccontextmanager
 async def run_smtp_server():
     smtp_server = SmtpServer()
-    server = await asyncio.start_server(smtp_server.handle_connection, LOOPBACK_HOST, 0)
-    smtp_server.port = server.sockets[0].getsockname()[1]
-    try:
+    async with serve_on_loopback(smtp_server.handle_connection) as smtp_server.port:
         yield smtp_server
-    finally:
-        server.close()

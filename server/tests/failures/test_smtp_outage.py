@@ -7,7 +7,8 @@ from gilmoa.auth import sms
 from gilmoa.auth.errors import SmsDeliveryError
 from gilmoa.config import SmtpSettings
 from tests.community.factories import create_post
-from tests.failures.processes import LOOPBACK_HOST, connect_account, create_client
+from tests.failures.loopback import LOOPBACK_HOST
+from tests.failures.processes import connect_account, create_client
 from tests.failures.waiting import wait_until
 from tests.media.factories import encode_image
 from tests.trips.factories import build_drive, upload_trip
