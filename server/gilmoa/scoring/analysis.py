@@ -12,7 +12,7 @@ from gilmoa.scoring.distance import (
     mask_time_ranges,
 )
 from gilmoa.scoring.events import DetectedEvent, detect_events
-from gilmoa.scoring.track import Track
+from gilmoa.scoring.track import KMH_PER_MPS, Track
 
 MAX_SPEED_KMH = 200
 MAX_JUMP_M = 1000
@@ -57,13 +57,15 @@ def analyze_track(
     if track.start_at < account_created_at - MAX_AGE_BEFORE_ACCOUNT:
         return RejectionReason.BEFORE_ACCOUNT
 
-    full_distance_km = calculate_distance_km(track)
     full_duration_s = (track.end_at - track.start_at).total_seconds()
+    full_distance_km = _cap_distance_km(calculate_distance_km(track), duration_s=full_duration_s)
     if _is_below_minimum(distance_km=full_distance_km, duration_s=full_duration_s):
         return RejectionReason.TOO_SHORT
 
-    distance_km = calculate_distance_km(track, excluded_ranges=counted_ranges)
-    duration_s = full_duration_s - calculate_overlaps_s(track, counted_ranges).sum()
+    duration_s = full_duration_s - float(calculate_overlaps_s(track, counted_ranges).sum())
+    distance_km = _cap_distance_km(
+        calculate_distance_km(track, excluded_ranges=counted_ranges), duration_s=duration_s
+    )
     if _is_below_minimum(distance_km=distance_km, duration_s=duration_s):
         return RejectionReason.DUPLICATE
 
@@ -72,6 +74,14 @@ def analyze_track(
         overlap_distance_km=round(full_distance_km - distance_km, 3),
         events=detect_events(track.select_points(~mask_time_ranges(track, counted_ranges))),
     )
+
+
+def _cap_distance_km(distance_km: float, *, duration_s: float) -> float:
+    """Limit the mean speed to MAX_SPEED_KMH, because a jump within MAX_JUMP_M rejects nothing.
+
+    The limit is not applied per segment: a real receiver repeats a position and then catches up.
+    """
+    return min(distance_km, round(MAX_SPEED_KMH / KMH_PER_MPS * duration_s / 1000, 3))
 
 
 def _is_below_minimum(*, distance_km: float, duration_s: float) -> bool:

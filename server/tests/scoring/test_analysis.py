@@ -44,6 +44,31 @@ def test_tunnel_is_not_a_jump():
     assert analyze_points(track_points[:60] + track_points[240:]).distance_km == 5
 
 
+def build_jumping_track_points():
+    """Return 3 minutes of 999 m jumps, one per second, without reported speeds."""
+    return [point | {"speedKmh": None} for point in build_track_points([3596.4] * 181)]
+
+
+def test_jumps_below_1_km_count_as_at_most_200_kmh():
+    assert analyze_points(build_jumping_track_points()).distance_km == 10
+
+
+def test_counted_time_does_not_raise_the_distance_limit():
+    counted_range = (DEFAULT_START_AT, DEFAULT_START_AT + timedelta(seconds=36))
+
+    analysis = analyze_points(build_jumping_track_points(), counted_ranges=[counted_range])
+
+    assert analysis.distance_km == 8
+
+
+def test_position_that_stalls_and_catches_up_loses_no_distance():
+    track_points = build_drive(5)
+    for point in track_points[100:110]:
+        point["lat"] = track_points[99]["lat"]
+
+    assert analyze_points(track_points).distance_km == 5
+
+
 @pytest.mark.parametrize("speeds_kmh", [[60] * 120, [14] * 121])
 def test_trip_below_2_minutes_or_500_metres_is_rejected(speeds_kmh):
     assert analyze_points(build_track_points(speeds_kmh)) == "tooShort"
