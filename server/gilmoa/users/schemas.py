@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from gilmoa.schemas import ApiModel, UserText
 from gilmoa.users.models import Grade
@@ -21,5 +21,11 @@ class UserResponse(ApiModel):
     created_at: datetime
 
 
+def collapse_white_space(text: str) -> str:
+    return " ".join(text.split())
+
+
 class UserUpdate(ApiModel):
-    nickname: Annotated[UserText, Field(max_length=MAX_NICKNAME_LENGTH)]
+    nickname: Annotated[
+        UserText, Field(max_length=MAX_NICKNAME_LENGTH), AfterValidator(collapse_white_space)
+    ]

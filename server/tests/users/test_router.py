@@ -9,6 +9,12 @@ async def test_update_me_stores_the_trimmed_nickname(account):
     assert (await account.client.get("/me")).json()["nickname"] == "Haneul"
 
 
+async def test_update_me_keeps_the_nickname_on_one_line(account):
+    response = await account.client.patch("/me", json={"nickname": "Kim\n\n\tHaneul"})
+
+    assert response.json()["nickname"] == "Kim Haneul"
+
+
 async def test_update_me_counts_decomposed_hangul_as_syllables(account):
     nickname = unicodedata.normalize("NFD", "길" * 20)
 
