@@ -54,6 +54,8 @@ class Trip(Base):
     # Travelled during another trip of the same user, and therefore not in `distance_km`.
     overlap_distance_km: Mapped[float] = mapped_column(default=0)
 
+    # Of every detected event and for every mode, so that a mode change reads no route data.
+    detected_event_counts: Mapped[dict[EventType, int]] = mapped_column(JSONB, server_default="{}")
     # The counts are zero and `safety_score` is null unless `mode` is car.
     sudden_start_count: Mapped[int] = mapped_column(default=0)
     hard_accel_count: Mapped[int] = mapped_column(default=0)
@@ -127,7 +129,7 @@ class TripRoute(Base):
 
 
 class DrivingEvent(Base):
-    """Stored for every mode, so that a mode change needs no track. It counts only in a car."""
+    """Stored for every mode, because the mode can change. It is shown only for a car trip."""
 
     __tablename__ = "driving_events"
     __table_args__ = ({"schema": ROUTE_DATA_SCHEMA},)

@@ -33,8 +33,6 @@ from gilmoa.trips.schemas import (
 from gilmoa.trips.service import get_mode_change_deadline
 
 SECONDS_PER_HOUR = 3600
-# Bounds the response for a faulty sensor. Later events still count toward the scores.
-MAX_LISTED_EVENT_COUNT = 500
 
 
 async def build_trip_page(
@@ -97,10 +95,7 @@ async def build_trip_detail(session: AsyncSession, *, trip: Trip) -> TripDetailR
 
 async def _load_events(session: AsyncSession, *, trip_id: UUID) -> Sequence[DrivingEvent]:
     events = await session.scalars(
-        select(DrivingEvent)
-        .where(DrivingEvent.trip_id == trip_id)
-        .order_by(DrivingEvent.t)
-        .limit(MAX_LISTED_EVENT_COUNT)
+        select(DrivingEvent).where(DrivingEvent.trip_id == trip_id).order_by(DrivingEvent.t)
     )
     return events.all()
 

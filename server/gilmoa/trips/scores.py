@@ -1,7 +1,6 @@
 """Writes the results of the scoring formulas to a trip and to the ledger."""
 
 from collections import Counter
-from collections.abc import Iterable
 from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,10 +14,10 @@ from gilmoa.scoring.scores import calculate_emissions, calculate_safety_score
 from gilmoa.trips.models import Trip
 
 
-def apply_mode(trip: Trip, *, mode: TripMode, event_types: Iterable[EventType]) -> None:
-    """Set `mode` and every figure that depends on it. `trip.distance_km` must be set."""
+def apply_mode(trip: Trip, *, mode: TripMode) -> None:
+    """Set `mode` and every figure that depends on it, from the distance and the detected events."""
     is_car = mode is TripMode.CAR
-    counts = Counter(event_types if is_car else [])
+    counts = Counter(trip.detected_event_counts if is_car else {})
     emissions = calculate_emissions(
         mode=mode, distance_km=trip.distance_km, event_count=counts.total()
     )

@@ -3,12 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.scoring.mode import TripMode
 from gilmoa.trips.errors import ModeChangeExpiredError, TripNotFoundError, TripNotScoredError
-from gilmoa.trips.models import DeletedTrip, DrivingEvent, Trip, TripState
+from gilmoa.trips.models import DeletedTrip, Trip, TripState
 from gilmoa.trips.parking import find_parking_spot, restore_parking_spot
 from gilmoa.trips.scores import apply_mode, reverse_trip_points
 from gilmoa.users.service import lock_user
@@ -52,10 +51,7 @@ async def change_trip_mode(
         raise TripNotScoredError
     if now > get_mode_change_deadline(trip):
         raise ModeChangeExpiredError(day_count=MODE_CHANGE_PERIOD.days)
-    event_types = await session.scalars(
-        select(DrivingEvent.type).where(DrivingEvent.trip_id == trip_id)
-    )
-    apply_mode(trip, mode=mode, event_types=event_types)
+    apply_mode(trip, mode=mode)
     return trip
 
 

@@ -4,16 +4,16 @@ Every write to a user's trips holds the user's lock, so concurrent requests run 
 """
 
 import asyncio
+from collections import Counter
+from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.clock import get_seoul_date
 from gilmoa.scoring.analysis import RejectionReason, TrackAnalysis, analyze_track
-from gilmoa.scoring.events import DetectedEvent
 from gilmoa.scoring.mode import TripMode
 from gilmoa.scoring.points import calculate_trip_points
 from gilmoa.scoring.rounding import round_half_up
@@ -36,6 +36,9 @@ from gilmoa.trips.service import is_trip_deleted, lock_trip
 from gilmoa.trips.standing import get_standing
 from gilmoa.trips.tracks import insert_batch, join_batches, list_batches
 from gilmoa.users.service import lock_user
+
+# A faulty sensor can yield an event per track point. Later events still count toward the scores.
+MAX_STORED_EVENT_COUNT = 500
 
 
 async def store_batch(
@@ -145,26 +148,13 @@ async def _score_trip(
     trip.distance_km = analysis.distance_km
     trip.overlap_distance_km = analysis.overlap_distance_km
     trip.bonus_grade = standing.grade
-    apply_mode(trip, mode=mode, event_types=[event.type for event in analysis.events])
-    await _insert_events(session, trip_id=trip.id, events=analysis.events)
+    trip.detected_event_counts = Counter(event.type for event in analysis.events)
+    apply_mode(trip, mode=mode)
+    session.add_all(
+        DrivingEvent(trip_id=trip.id, **asdict(event))
+        for event in analysis.events[:MAX_STORED_EVENT_COUNT]
+    )
     points = calculate_trip_points(
         distance_km=trip.distance_km, grade=standing.grade, allowance=allowance
     )
     await award_trip_points(session, trip=trip, points=points, now=now)
-
-
-async def _insert_events(
-    session: AsyncSession, *, trip_id: UUID, events: list[DetectedEvent]
-) -> None:
-    """Send one array per column, because a faulty sensor can yield an event per track point."""
-    if not events:
-        return
-    columns = [column for column in DrivingEvent.__table__.columns if column.name != "trip_id"]
-    values = [
-        func.unnest(literal([getattr(event, column.name) for event in events], ARRAY(column.type)))
-        for column in columns
-    ]
-    column_names = ["trip_id", *(column.name for column in columns)]
-    await session.execute(
-        insert(DrivingEvent).from_select(column_names, select(literal(trip_id), *values))
-    )

@@ -1,6 +1,7 @@
 """Synthetic tracks, which head north from Seoul City Hall, and scored trips."""
 
 import math
+from collections import Counter
 from datetime import datetime, timedelta
 from uuid import uuid4
 
@@ -102,8 +103,9 @@ async def insert_scored_trip(
         end_at=end_at,
         duration_s=1200,
         distance_km=distance_km,
+        detected_event_counts=Counter(event_types),
     )
-    apply_mode(trip, mode=TripMode(mode), event_types=event_types)
+    apply_mode(trip, mode=TripMode(mode))
     for column, value in overrides.items():
         setattr(trip, column, value)
     session.add(trip)

@@ -79,3 +79,12 @@ async def test_mode_of_a_rejected_trip_cannot_change(account):
     trip = await upload_trip(account, build_drive(1))
 
     assert (await patch_mode(account, trip["id"], "transit")).json()["code"] == "trip_not_scored"
+
+
+async def test_change_back_to_car_scores_the_events_past_the_500_stored(account):
+    trip = await upload_trip(account, build_track_points([60, 40] * 500 + [60]))
+    await patch_mode(account, trip["id"], "transit")
+
+    response = await patch_mode(account, trip["id"], "car")
+
+    assert response.json()["harshDrivingCo2G"] == 38_400
