@@ -11,13 +11,13 @@ const respondWithTimeout = (config) =>
   Promise.reject(new AxiosError('Timeout', 'ETIMEDOUT', config));
 const respondWithUser = async () => ({ status: 200, data: { nickname: 'Jiwoo' } });
 
-function createClient(respond, { isOnline = true } = {}) {
+function createClient(respond, { isOnline = true, getToken = async () => 'token-1' } = {}) {
   const httpAdapter = jest.fn(respond);
   const onTokenRefused = jest.fn();
   const api = createApiClient({
     transport: { apiUrl: 'http://api.test', httpAdapter },
     connectivity: { isOnline: () => isOnline },
-    getToken: async () => 'token-1',
+    getToken,
     getLanguage: () => 'ko',
     onTokenRefused,
   });
@@ -91,4 +91,21 @@ it('sends nothing while offline', async () => {
 
   await expect(api.get('/me')).rejects.toBeInstanceOf(NetworkError);
   expect(httpAdapter).not.toHaveBeenCalled();
+});
+
+it('rejects a response that arrives after another sign-in', async () => {
+  const getToken = jest.fn().mockResolvedValueOnce('token-1').mockResolvedValue('token-2');
+  const { api } = createClient(respondWithUser, { getToken });
+
+  await expect(api.get('/me')).rejects.toBeInstanceOf(NetworkError);
+});
+
+it('sends a retry with the token of the first attempt', async () => {
+  const getToken = jest.fn().mockResolvedValueOnce('token-1').mockResolvedValue('token-2');
+  const { api, httpAdapter } = createClient(respondWithTimeout, { getToken });
+
+  api.get('/me').catch(() => {});
+  await jest.runAllTimersAsync();
+
+  expect(httpAdapter.mock.lastCall[0].headers.Authorization).toBe('Bearer token-1');
 });

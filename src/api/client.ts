@@ -13,8 +13,8 @@ export interface RequestOptions {
   /** Set to false for a request that is not idempotent, or that has its own retry schedule. */
   shouldRetry?: boolean;
   timeoutMs?: number;
-  /** Sends this token instead of the current one, which ties the request to one account. */
-  token?: string;
+  /** Replaces the current token, which ties the request to one account. Null sends none. */
+  token?: string | null;
   onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
 
@@ -58,7 +58,7 @@ export function createApiClient(dependencies: ApiClientDependencies): ApiClient 
         onUploadProgress: request.onUploadProgress,
         headers: {
           'Accept-Language': dependencies.getLanguage(),
-          Authorization: request.token && `Bearer ${request.token}`,
+          ...(request.token && { Authorization: `Bearer ${request.token}` }),
         },
       });
       return response.status === 204 ? undefined : response.data;
@@ -71,25 +71,37 @@ export function createApiClient(dependencies: ApiClientDependencies): ApiClient 
     }
   }
 
-  async function sendWithRetry(method: HttpMethod, template: string, request: UntypedRequest = {}) {
-    const url = template.replace(/\{(\w+)\}/g, (_, name: string) =>
-      encodeURIComponent(String(request.path?.[name])),
-    );
-    // Read once, so that a retry is never sent under another account.
-    const token = request.token ?? (await dependencies.getToken()) ?? undefined;
+  async function sendWithRetry(method: HttpMethod, url: string, request: UntypedRequest) {
     for (const delayMs of request.shouldRetry === false ? [] : RETRY_DELAYS_MS) {
       try {
-        return await sendOnce(method, url, { ...request, token });
+        return await sendOnce(method, url, request);
       } catch (error) {
         if (!isTransientError(error) || !connectivity.isOnline()) throw error;
       }
       await new Promise((resolve) => setTimeout(resolve, delayMs));
     }
-    return sendOnce(method, url, { ...request, token });
+    return sendOnce(method, url, request);
+  }
+
+  async function sendRequest(method: HttpMethod, template: string, request: UntypedRequest = {}) {
+    const url = template.replace(/\{(\w+)\}/g, (_, name: string) =>
+      encodeURIComponent(String(request.path?.[name])),
+    );
+    if (request.token !== undefined) return sendWithRetry(method, url, request);
+
+    // Read once, so that a retry is never sent under another account.
+    const token = await dependencies.getToken();
+    const body = await sendWithRetry(method, url, { ...request, token });
+    const currentToken = await dependencies.getToken();
+    // The caller would write this body into the cache of the account that has signed in since.
+    if (currentToken !== null && currentToken !== token) {
+      throw new NetworkError(`The session changed during ${method} ${template}`);
+    }
+    return body;
   }
 
   const bindMethod = (method: HttpMethod) => (template: string, request?: object) =>
-    sendWithRetry(method, template, request);
+    sendRequest(method, template, request);
 
   return {
     get: bindMethod('get'),
