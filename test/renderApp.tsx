@@ -14,6 +14,7 @@ export const TEST_NOW_MS = Date.parse('2027-01-11T10:00:00+09:00');
 
 /**
  * Renders the whole app at `url` on the fakes and Jest's fake timers, which also drive its clock.
+ * `serviceOverrides` replace fakes.
  * `prepare` receives the runtime after its restoration and before the first render.
  */
 export async function renderApp(
@@ -24,11 +25,13 @@ export async function renderApp(
     permissions = {},
     nowMs = TEST_NOW_MS,
     routes = './app',
+    serviceOverrides = {},
     prepare = async (runtime) => {},
   } = {},
 ) {
   jest.useFakeTimers({ now: nowMs });
-  const services = createFakeServices({ now: () => Date.now() }, server.transport);
+  const fakeServices = createFakeServices({ now: () => Date.now() }, server.transport);
+  const services = { ...fakeServices, ...serviceOverrides };
   await services.permissions.update({ ...GRANTED_PERMISSIONS, ...permissions });
   if (isSignedIn) await services.tokenStore.write(TEST_CREDENTIALS);
   const runtime = createRuntime(services);

@@ -5,6 +5,7 @@ import { createApiClient, type ApiClient } from '../api/client';
 import { getDeviceLanguage } from '../i18n/deviceLanguage';
 import type { Services } from '../services/services';
 import { deviceLanguageAtom, languageAtom } from '../state/settings';
+import { codeRequestAtom } from '../state/signIn';
 import { clearStoredAtoms, restoreStoredAtoms, type Store } from '../state/storedAtoms';
 import type { Tracker } from '../tracking/tracker';
 import { createQueryClient, restoreQueryCache } from './queryCache';
@@ -22,6 +23,8 @@ export interface Runtime {
   tracker: Tracker;
   /** Resolves once settings, cache and session are read from the phone. It never rejects. */
   restoration: Promise<void>;
+  /** Removes all that an account left on the phone, except its trips that await an upload. */
+  clearAccountData(): void;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -40,11 +43,17 @@ export function createRuntime(services: Services): Runtime {
 
   const tracker = startTracker({ services, api, session, queryClient });
 
-  function clearAccountDataIfSignedOut(): void {
-    if (session.getState().status !== 'signedOut') return;
+  function clearAccountData(): void {
     queryClient.clear();
     clearStoredAtoms(store, 'account');
     services.reminders.cancelAll().catch(console.error);
+    services.notificationCenter.dismiss().catch(console.error);
+  }
+
+  function clearAccountDataIfSignedOut(): void {
+    if (session.getState().status !== 'signedOut') return;
+    clearAccountData();
+    store.set(codeRequestAtom, null);
   }
 
   async function restoreState(): Promise<void> {
@@ -60,7 +69,16 @@ export function createRuntime(services: Services): Runtime {
   }
 
   const restoration = restoreState();
-  const runtime = { services, api, session, store, queryClient, tracker, restoration };
+  const runtime = {
+    services,
+    api,
+    session,
+    store,
+    queryClient,
+    tracker,
+    restoration,
+    clearAccountData,
+  };
   startMessageDelivery(runtime);
   return runtime;
 }

@@ -49,7 +49,4 @@ export function startMessageDelivery(runtime: Runtime): void {
       if (!(error instanceof NetworkError || error instanceof ApiError)) console.error(error);
     });
   });
-  session.subscribe(({ status }) => {
-    if (status === 'signedOut') notificationCenter.dismiss().catch(console.error);
-  });
 }

@@ -28,11 +28,15 @@ export function createStoredAtom<Value>(
 export async function restoreStoredAtoms(store: Store, scope: StorageScope): Promise<void> {
   const valuesAtom = valuesAtomByScope[scope];
   const storageKey = `gilmoa.${scope}`;
-  const json = await AsyncStorage.getItem(storageKey);
-  store.set(valuesAtom, JSON.parse(json ?? '{}'));
-  store.sub(valuesAtom, () => {
-    AsyncStorage.setItem(storageKey, JSON.stringify(store.get(valuesAtom))).catch(console.error);
-  });
+  try {
+    const json = await AsyncStorage.getItem(storageKey);
+    store.set(valuesAtom, JSON.parse(json ?? '{}'));
+  } finally {
+    // Also after a read error, or a sign-out would leave the account's values in storage.
+    store.sub(valuesAtom, () => {
+      AsyncStorage.setItem(storageKey, JSON.stringify(store.get(valuesAtom))).catch(console.error);
+    });
+  }
 }
 
 export function clearStoredAtoms(store: Store, scope: StorageScope): void {

@@ -8,7 +8,7 @@ import { CURRENT_USER_KEY } from '../useCurrentUser';
 import { useRuntime } from '../useRuntime';
 
 export function useVerifyCode(phone: string): UseMutationResult<void, Error, string> {
-  const { api, session, queryClient } = useRuntime();
+  const { api, session, queryClient, clearAccountData } = useRuntime();
   const [inviteCode, setInviteCode] = useAtom(inviteCodeAtom);
   const showInviteResult = useShowInviteResult();
   return useMutation({
@@ -18,8 +18,8 @@ export function useVerifyCode(phone: string): UseMutationResult<void, Error, str
         code,
         inviteCode: inviteCode.trim() || undefined,
       });
-      // After a keychain read error the cache can still hold another account's data.
-      queryClient.removeQueries();
+      // After a keychain read error no sign-out has removed the previous account's data.
+      clearAccountData();
       queryClient.setQueryData(CURRENT_USER_KEY, user);
       await session.signIn({ token, userId: user.id });
       setInviteCode('');
