@@ -55,6 +55,16 @@ it('revokes the session at sign-out', async () => {
   expect(server.listRequests('delete', '/auth/session')).toHaveLength(1);
 });
 
+it('revokes a token that the keychain fails to delete', async () => {
+  const { server, services } = await renderApp('/my');
+  jest.spyOn(services.tokenStore, 'clear').mockRejectedValue(new Error('Locked'));
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(server.listRequests('delete', '/auth/session')).toHaveLength(1);
+});
+
 it('signs out while offline', async () => {
   const { getPathname } = await renderApp('/my', {
     prepare: ({ services }) => services.connectivity.setOnline(false),
