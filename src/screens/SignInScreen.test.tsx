@@ -50,3 +50,16 @@ it('offers a new code after the countdown', async () => {
 
   expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
 });
+
+it('clears the error of a refused invite code when it is edited', async () => {
+  const server = createDefaultApiServer();
+  server.refuse('post', '/auth/sms/verify', new Refusal(422, 'invalid_invite_code', 'Unknown.'));
+  await requestCode(server);
+  await submitCode();
+  await screen.findByText('Unknown.');
+
+  await userEvent.paste(screen.getByLabelText('Invite code (optional)'), 'K7MQ2XPA');
+  await advanceTime(0);
+
+  expect(screen.queryByText('Unknown.')).toBeNull();
+});

@@ -29,6 +29,11 @@ export function CodeForm({ codeRequest }: CodeFormProps) {
     if (verifyCode.isError) verifyCode.reset();
   }
 
+  function changeInviteCode(text: string): void {
+    setInviteCode(text);
+    if (isInviteCodeRefused) verifyCode.reset();
+  }
+
   return (
     <Screen
       title=""
@@ -67,7 +72,7 @@ export function CodeForm({ codeRequest }: CodeFormProps) {
           label={auth.inviteCodeLabel}
           hint={auth.inviteCodeHint}
           value={inviteCode}
-          onChangeText={setInviteCode}
+          onChangeText={changeInviteCode}
           error={isInviteCodeRefused ? verifyCode.error : null}
           autoCapitalize="characters"
           autoCorrect={false}
