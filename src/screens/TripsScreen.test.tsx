@@ -19,6 +19,19 @@ function renderTrips(items, days = []) {
   return renderApp('/trips', { server: createServer(buildTripPage({ items, days })) });
 }
 
+async function renderFirstOfTwoPages() {
+  const server = createServer();
+  server.handle('get', '/trips', async ({ query }) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return query.cursor
+      ? buildTripPage({ items: [buildTripListItem({ id: 'trip-2', distanceKm: 7 })] })
+      : buildTripPage({ items: [buildTripListItem()], nextCursor: 'page-2' });
+  });
+  const app = await renderApp('/trips', { server });
+  await screen.findByText('18.4 km · 41 min');
+  return app;
+}
+
 function renderPendingTrip(overrides = {}, server = createServer()) {
   const prepare = (runtime) => bufferTrip(runtime, buildPendingTrip(overrides));
   return renderApp('/trips', { server, prepare });
@@ -62,19 +75,22 @@ it('opens a trip', async () => {
 });
 
 it('continues a day on the next page under one heading', async () => {
-  const server = createServer();
-  server.handle('get', '/trips', ({ query }) =>
-    query.cursor
-      ? buildTripPage({ items: [buildTripListItem({ id: 'trip-2', distanceKm: 7 })] })
-      : buildTripPage({ items: [buildTripListItem()], nextCursor: 'page-2' }),
-  );
-  await renderApp('/trips', { server });
-  await screen.findByText('18.4 km · 41 min');
+  await renderFirstOfTwoPages();
 
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 
   expect(await screen.findByText('7.0 km · 41 min')).toBeVisible();
   expect(screen.getAllByRole('heading', { name: 'Today' })).toHaveLength(1);
+});
+
+it('loads the next page if the end is reached during a refresh', async () => {
+  const { runtime } = await renderFirstOfTwoPages();
+  void runtime.queryClient.invalidateQueries();
+  await advanceTime(0);
+
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+  expect(await screen.findByText('7.0 km · 41 min')).toBeVisible();
 });
 
 it('shows a trip that is still on the phone as uploading', async () => {

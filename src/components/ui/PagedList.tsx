@@ -69,8 +69,11 @@ export function PagedList<Item>({
     return <Button label={common.retry} variant="link" onPress={() => query.fetchNextPage()} />;
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // The list reports its end only once, so a running refetch is awaited.
+    const { isError } = query.isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    if (!isError) await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
