@@ -7,6 +7,8 @@ import { Button, ListGroup, ListRow, Notice, SectionHeader, Text } from '../ui';
 import { EventMarker } from './EventMarker';
 
 const COLLAPSED_EVENT_COUNT = 5;
+// On a long trip a penalty falls below this, and one decimal would show it as 0.0.
+const MIN_ONE_DECIMAL_PENALTY = 0.1;
 const NO_BREAK_SPACE = '\u00a0';
 
 interface DrivingEventListProps {
@@ -23,6 +25,10 @@ export function DrivingEventList({ events }: DrivingEventListProps) {
     if (event.type === 'speeding') return eventList.speedingPeak(formatSpeed(event.value));
     const change = `${formatNumber(event.fromSpeedKmh)} → ${formatSpeed(event.toSpeedKmh)}`;
     return change.replaceAll(' ', NO_BREAK_SPACE);
+  }
+
+  function formatPenalty(penalty: number): string {
+    return formatSignedNumber(-penalty, penalty < MIN_ONE_DECIMAL_PENALTY ? 2 : 1);
   }
 
   if (events.length === 0) {
@@ -43,7 +49,7 @@ export function DrivingEventList({ events }: DrivingEventListProps) {
             leading={<EventMarker type={event.type} />}
             title={eventTypes[event.type]}
             subtitle={`${formatTime(event.t)} · ${describeSpeed(event)}`}
-            trailing={<Text variant="bodyStrong">{formatSignedNumber(-event.penalty, 1)}</Text>}
+            trailing={<Text variant="bodyStrong">{formatPenalty(event.penalty)}</Text>}
           />
         ))}
         {shownEvents.length < events.length && (
