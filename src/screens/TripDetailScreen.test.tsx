@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createDefaultApiServer, Refusal } from '../../test/apiServer';
 import { buildDrivingEvent, buildTripDetail } from '../../test/apiServer/routes/trips';
-import { renderApp } from '../../test/renderApp';
+import { advanceTime, renderApp } from '../../test/renderApp';
 
 const TRANSIT_TRIP = buildTripDetail({
   mode: 'transit',
@@ -34,6 +34,12 @@ it('marks an event on the map and says what it cost', async () => {
   expect(screen.getByRole('img', { name: /^Hard braking, 8:19/ })).toBeVisible();
   expect(screen.getByText(/60 → 44 km\/h/)).toBeVisible();
   expect(screen.getByText('−2.2')).toBeVisible();
+});
+
+it('shows the small penalty of an event on a long trip', async () => {
+  await renderTrip({ events: [buildDrivingEvent({ type: 'speeding', penalty: 0.03 })] });
+
+  expect(screen.getByText('−0.03')).toBeVisible();
 });
 
 it('lists more than five events on request', async () => {
@@ -126,4 +132,39 @@ it('says that a deleted trip is gone', async () => {
   await renderApp('/trips/trip-1', { server });
 
   expect(await screen.findByText('This trip is no longer here')).toBeVisible();
+});
+
+it('shows an opened trip offline after a restart', async () => {
+  await renderTrip();
+  await advanceTime(2_000);
+  screen.unmount();
+
+  await renderApp('/trips/trip-1', {
+    prepare: ({ services }) => services.connectivity.setOnline(false),
+  });
+
+  expect(await screen.findByText('18.4 km')).toBeVisible();
+});
+
+it('evicts the oldest of more than ten cached trips', async () => {
+  const prepare = ({ queryClient }) => {
+    for (let updatedAt = 1; updatedAt <= 10; updatedAt++) {
+      queryClient.setQueryData(['trip', `old-${updatedAt}`], buildTripDetail(), { updatedAt });
+    }
+  };
+
+  const { runtime } = await renderApp('/trips/trip-1', { prepare });
+  await screen.findByRole('button', { name: 'Delete trip' });
+
+  expect(runtime.queryClient.getQueriesData({ queryKey: ['trip'] })).toHaveLength(10);
+  expect(runtime.queryClient.getQueryData(['trip', 'old-1'])).toBeUndefined();
+});
+
+it('removes the route of a deleted trip from the phone', async () => {
+  const { runtime, getPathname } = await renderTrip();
+
+  await confirmDeletion();
+  await waitFor(() => expect(getPathname()).toBe('/'));
+
+  expect(runtime.queryClient.getQueryData(['trip', 'trip-1'])).toBeUndefined();
 });
