@@ -7,7 +7,7 @@ test('trip list and details', async ({ page, phone, strings: { common, trips } }
   await phone.openSignedIn('/trips');
   await expect(phone.getText(common.yesterday)).toBeVisible();
   await captureScreen(page, 'trips-list');
-  await phone.getText(trips.notCounted).scrollIntoViewIfNeeded();
+  await phone.getText(trips.notCounted).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'trips-list-rejected');
 
   const { items } = await phone.fetchJson('/trips?limit=100');
@@ -71,4 +71,36 @@ test('a new account', async ({ page, phone, strings: { trips } }) => {
   await phone.getText(trips.pending.refused).click();
   await expect(phone.getText(trips.pending.refusedTitle)).toBeVisible();
   await captureScreen(page, 'trips-refused');
+});
+
+test('loading, failed and offline', async ({ page, phone, apiUrl, strings: { common, trips } }) => {
+  const pattern = new RegExp(`^${apiUrl}/(trips|parking)`);
+  // A request that this handler receives is never answered.
+  await page.route(pattern, () => {});
+  await phone.openSignedIn('/');
+  const { items } = await phone.fetchJson('/trips');
+  const urls = { trips: '/trips', trip: `/trips/${items[0].id}`, parking: '/parking' };
+
+  for (const [name, url] of Object.entries(urls)) {
+    await phone.open(url);
+    await expect(page.getByLabel(common.loading).filter({ visible: true }).first()).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  }
+
+  await page.route(pattern, (route) => route.fulfill({ status: 500 }));
+  for (const [name, url] of Object.entries(urls)) {
+    await phone.open(url);
+    await expect(phone.getText(common.retry)).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  }
+
+  await page.unrouteAll();
+  for (const name of ['trips', 'trip']) {
+    await phone.open(urls[name]);
+    await expect(phone.getText(new RegExp(trips.safety)).first()).toBeVisible();
+    await phone.setOnline(false);
+    await expect(phone.getText(common.offline)).toBeVisible();
+    await captureScreen(page, `${name}-offline`);
+    await phone.setOnline(true);
+  }
 });

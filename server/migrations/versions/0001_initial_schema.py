@@ -603,6 +603,12 @@ def upgrade() -> None:
         sa.Column("duration_s", sa.BigInteger(), nullable=False),
         sa.Column("distance_km", sa.Double(), nullable=False),
         sa.Column("overlap_distance_km", sa.Double(), nullable=False),
+        sa.Column(
+            "detected_event_counts",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
         sa.Column("sudden_start_count", sa.Integer(), nullable=False),
         sa.Column("hard_accel_count", sa.Integer(), nullable=False),
         sa.Column("hard_brake_count", sa.Integer(), nullable=False),
