@@ -63,11 +63,11 @@ async def find_costliest_habit(
 async def _list_recent_drives(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[Drive]:
+    # Only car trips have a safety score. With a condition on `mode`, the planner would pick the
+    # index on it and read the user's whole history.
     rows = await session.execute(
         select(Trip.distance_km, Trip.safety_score, *EVENT_COUNT_COLUMNS.values()).where(
             Trip.user_id == user_id,
-            # Only car trips have one. A condition on `mode` would select the index on `end_at`.
-            Trip.safety_score.is_not(None),
             Trip.start_at >= now - SCORE_WINDOW,
             Trip.start_at < now,
         )
@@ -75,6 +75,7 @@ async def _list_recent_drives(
     return [
         Drive(distance_km, safety_score, dict(zip(EVENT_COUNT_COLUMNS, counts, strict=True)))
         for distance_km, safety_score, *counts in rows
+        if safety_score is not None
     ]
 
 
