@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -45,7 +45,14 @@ async def write_snapshot_batch(
 ) -> UUID | None:
     """Return the last user id of the batch, or None if no later user lacks a snapshot."""
     day_end = get_seoul_day_start(day + timedelta(days=1))
-    has_snapshot = exists().where(ScoreSnapshot.user_id == User.id, ScoreSnapshot.date == day)
+    # OFFSET 0 keeps this one index lookup per user. The statistics do not know a new `day`, so as
+    # a join the planner would compare every user with every snapshot of that day.
+    has_snapshot = (
+        select(ScoreSnapshot.date)
+        .where(ScoreSnapshot.user_id == User.id, ScoreSnapshot.date == day)
+        .offset(0)
+        .exists()
+    )
     result = await session.scalars(
         select(User.id)
         .where(User.id > after_user_id, User.created_at < day_end, ~has_snapshot)
