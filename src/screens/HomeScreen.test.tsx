@@ -39,9 +39,9 @@ function renderWithPendingTrip(overrides = {}) {
 }
 
 /** Drives north at 36 km/h with one fix per second. */
-async function drive(services, { durationS }) {
+async function drive(services, { durationS, startS = 0 }) {
   await act(async () => {
-    for (let second = 0; second <= durationS; second++) {
+    for (let second = startS; second <= startS + durationS; second++) {
       jest.setSystemTime(TEST_NOW_MS + second * 1000);
       await services.locationSource.emitFix({
         timestampMs: Date.now(),
@@ -53,6 +53,16 @@ async function drive(services, { durationS }) {
       });
     }
   });
+}
+
+/** Returns the texts that `action` re-rendered, each of which received a new props object. */
+async function listRerenderedTexts(action) {
+  const listTextProps = () => screen.getAllByText(/./).map((element) => element.props);
+  const initialProps = new Set(listTextProps());
+  await action();
+  return listTextProps()
+    .filter((props) => !initialProps.has(props))
+    .map((props) => props.children);
 }
 
 it('greets the user and says that tracking is ready', async () => {
@@ -186,4 +196,36 @@ describe('the hint to the first trip', () => {
 
     expect(screen.queryByText(HINT)).toBeNull();
   });
+});
+
+it('re-renders only the trip card for location fixes', async () => {
+  const { services } = await renderHome();
+  await drive(services, { durationS: 120 });
+
+  const texts = await listRerenderedTexts(() => drive(services, { startS: 121, durationS: 9 }));
+
+  expect(texts).toEqual([
+    'Trip in progress',
+    'It ends by itself when you arrive.',
+    'Distance',
+    '1.3 km',
+    'Time',
+    expect.stringMatching(/^2:\d\d$/),
+  ]);
+});
+
+it('re-renders only the trip timer and the quiz tile for a clock tick', async () => {
+  const { services } = await renderHome();
+  await drive(services, { durationS: 120 });
+  await advanceTime(5_000);
+
+  const texts = await listRerenderedTexts(() => advanceTime(1_000));
+
+  expect(texts).toEqual([
+    'Time',
+    expect.stringMatching(/^2:\d\d$/),
+    'Daily quiz',
+    'Coming soon',
+    'Live at 12:30',
+  ]);
 });
