@@ -63,8 +63,8 @@ async def find_costliest_habit(
 async def _list_recent_drives(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[Drive]:
-    # Only car trips have a safety score. With a condition on `mode`, the planner would pick the
-    # index on it and read the user's whole history.
+    # Only car trips have a safety score. A condition on `mode` would let the planner choose
+    # ix_trips_by_car and read the user's whole history.
     rows = await session.execute(
         select(Trip.distance_km, Trip.safety_score, *EVENT_COUNT_COLUMNS.values()).where(
             Trip.user_id == user_id,

@@ -31,8 +31,10 @@ class Trip(Base):
     __tablename__ = "trips"
     __table_args__ = (
         Index(None, "user_id", "start_at", "id"),
-        Index(None, "user_id", "end_at"),
-        Index(None, "user_id", "mode", "end_at"),
+        # Partial, so that the planner cannot choose them for a range of `start_at`, where it
+        # would read all of the user's trips.
+        Index("ix_trips_counted", "user_id", "end_at", postgresql_where=text("distance_km > 0")),
+        Index("ix_trips_by_car", "user_id", "end_at", postgresql_where=text("mode = 'car'")),
         Index("ix_trips_uploading", "uploaded_at", postgresql_where=text("state = 'uploading'")),
     )
 

@@ -632,15 +632,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
     op.create_index(
+        "ix_trips_by_car",
+        "trips",
+        ["user_id", "end_at"],
+        unique=False,
+        postgresql_where=sa.text("mode = 'car'"),
+    )
+    op.create_index(
+        "ix_trips_counted",
+        "trips",
+        ["user_id", "end_at"],
+        unique=False,
+        postgresql_where=sa.text("distance_km > 0"),
+    )
+    op.create_index(
         "ix_trips_uploading",
         "trips",
         ["uploaded_at"],
         unique=False,
         postgresql_where=sa.text("state = 'uploading'"),
-    )
-    op.create_index(op.f("ix_trips_user_id_end_at"), "trips", ["user_id", "end_at"], unique=False)
-    op.create_index(
-        op.f("ix_trips_user_id_mode_end_at"), "trips", ["user_id", "mode", "end_at"], unique=False
     )
     op.create_index(
         op.f("ix_trips_user_id_start_at_id"), "trips", ["user_id", "start_at", "id"], unique=False
@@ -920,11 +930,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_blocks_blocked_user_id"), table_name="user_blocks")
     op.drop_table("user_blocks")
     op.drop_index(op.f("ix_trips_user_id_start_at_id"), table_name="trips")
-    op.drop_index(op.f("ix_trips_user_id_mode_end_at"), table_name="trips")
-    op.drop_index(op.f("ix_trips_user_id_end_at"), table_name="trips")
     op.drop_index(
         "ix_trips_uploading", table_name="trips", postgresql_where=sa.text("state = 'uploading'")
     )
+    op.drop_index(
+        "ix_trips_counted", table_name="trips", postgresql_where=sa.text("distance_km > 0")
+    )
+    op.drop_index("ix_trips_by_car", table_name="trips", postgresql_where=sa.text("mode = 'car'"))
     op.drop_table("trips")
     op.drop_index(op.f("ix_support_tickets_user_id_created_at_id"), table_name="support_tickets")
     op.drop_index(op.f("ix_support_tickets_status_created_at_id"), table_name="support_tickets")
