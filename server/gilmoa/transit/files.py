@@ -14,7 +14,8 @@ def read_transit_file(path: Path, *, level: TransitLevel | None = None) -> list[
     """Return the non-empty layers at `path`. `level` is required for GeoJSON only."""
     try:
         layers = _read_layers(path, level=level)
-    except (OSError, zipfile.BadZipFile, zlib.error) as error:
+    # zipfile raises RuntimeError for an encrypted entry or an unsupported compression method.
+    except (OSError, RuntimeError, zipfile.BadZipFile, zlib.error) as error:
         raise TransitFileError(f"The file cannot be read: {error}.") from None
     layers = [layer for layer in layers if layer.segment_count or layer.stop_count]
     if not layers:

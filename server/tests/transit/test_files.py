@@ -1,4 +1,5 @@
 import shutil
+import zipfile
 from pathlib import Path
 
 import pytest
@@ -82,6 +83,17 @@ def test_gtfs_integer_written_with_a_decimal_point_is_read(tmp_path):
     tables = {"routes.txt": "route_id,route_type\nbus,3.0\nsubway,1.0\n"}
 
     assert read_lines(write_gtfs(tmp_path, tables)) == EXPECTED_GTFS_LINES
+
+
+def test_zip_with_unsupported_compression_is_refused(tmp_path):
+    deflate64_method = 9
+    with zipfile.ZipFile(tmp_path / "feed.zip", "w") as archive:
+        for table_name in ["stops.txt", "routes.txt"]:
+            archive.writestr(table_name, "")
+            archive.getinfo(table_name).compress_type = deflate64_method
+
+    with pytest.raises(TransitFileError, match="compression method is not supported"):
+        read_transit_file(tmp_path / "feed.zip")
 
 
 def test_truncated_zip_is_refused(tmp_path):
