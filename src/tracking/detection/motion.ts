@@ -16,6 +16,9 @@ import {
 
 /** Positions closer together in time than this give a speed that is mostly noise. */
 const CHECKPOINT_INTERVAL_MS = 9 * SECOND_MS;
+/** The speed of a single fix varies with the stride, so it peaks above the net speed of a walk. */
+const MAX_WALKING_FIX_SPEED_KMH = 7.5;
+const MAX_WALKING_NET_SPEED_KMH = 6.5;
 
 export function isOnFoot({ activity }: DetectorState): boolean {
   return activity === 'walking' || activity === 'running';
@@ -44,11 +47,16 @@ export function estimateSpeedKmh(state: DetectorState, point: TrackPoint): numbe
 }
 
 /** Returns the speed of the displacement since a recent checkpoint, or null if there is none. */
-export function calculateNetSpeedKmh(state: DetectorState, point: TrackPoint): number | null {
+function calculateNetSpeedKmh(state: DetectorState, point: TrackPoint): number | null {
   const checkpoint = findCheckpoint(state.checkpoints, point, CHECKPOINT_INTERVAL_MS);
   if (!checkpoint) return null;
   const { distanceM, durationMs } = measureSegment(checkpoint, point);
   return calculateSpeedKmh(distanceM, durationMs);
+}
+
+export function isFasterThanWalking(state: DetectorState, point: TrackPoint): boolean {
+  if (point.speedKmh) return point.speedKmh > MAX_WALKING_FIX_SPEED_KMH;
+  return (calculateNetSpeedKmh(state, point) ?? 0) > MAX_WALKING_NET_SPEED_KMH;
 }
 
 /** Whether a speed after a standstill is noise on a walk, which must not extend the trip. */

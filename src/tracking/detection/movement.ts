@@ -4,9 +4,9 @@ import { MINUTE_MS } from '../../utils/time';
 import type { DetectorState, DetectorStep, Movement } from './detectorState';
 import {
   addCheckpoint,
-  calculateNetSpeedKmh,
   estimateSpeedKmh,
   hasStartDisplacement,
+  isFasterThanWalking,
   isRideGap,
   isSpeedSpike,
 } from './motion';
@@ -28,8 +28,6 @@ import {
 const STOP_RADIUS_M = 20;
 /** A smooth rail ride can report no `inVehicle` at all, so a brief `cycling` would outlast it. */
 const MIN_CYCLING_SHARE = 0.15;
-/** Faster than a brisk walk. */
-const MIN_ROLLING_SPEED_KMH = 7.5;
 /** How long `inVehicle` can outlast a ride while the user is already walking away. */
 const MAX_ACTIVITY_LAG_MS = 3 * MINUTE_MS;
 
@@ -109,9 +107,7 @@ function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number
   }
   const { movement } = state;
   if (!movement) return;
-  // At these speeds, the accuracy margin in `speedKmh` would hide a roll without reported speeds.
-  const rollingSpeedKmh = point.speedKmh || (calculateNetSpeedKmh(state, point) ?? 0);
-  if (isInVehicle && !isStationary && rollingSpeedKmh > MIN_ROLLING_SPEED_KMH) {
+  if (isInVehicle && !isStationary && isFasterThanWalking(state, point)) {
     movement.isRolling = true;
     movement.lastMovingMs = point.timestampMs;
   }
