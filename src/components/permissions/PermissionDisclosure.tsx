@@ -45,7 +45,7 @@ export function PermissionDisclosure({ step }: PermissionDisclosureProps) {
       {instruction && (
         <Card background="primaryContainer">
           <Row gap="md">
-            <Icon name="hand-left-outline" color="primaryText" />
+            <Icon name="information-circle-outline" color="primaryText" />
             <Column isFlexible>
               <Text variant="bodyStrong" color="primaryText">
                 {Platform.OS === 'android' ? instruction.android : instruction.ios}

@@ -77,7 +77,7 @@ export const permissions = {
     motionPrompt: {
       ...MOTION_TEXT,
       instruction: {
-        ios: 'Your iPhone asks about Motion & Fitness next.',
+        ios: 'Your iPhone asks next. Physical activity is called “Motion & Fitness” there.',
         android: 'Next, allow Physical activity.',
       },
       action: 'Continue',

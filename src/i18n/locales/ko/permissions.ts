@@ -61,7 +61,7 @@ export const permissions: Locale['permissions'] = {
     alwaysPrompt: {
       ...ALWAYS_TEXT,
       instruction: {
-        ios: '다음 화면에서 권한을 물어봐요. 백그라운드 위치는 ‘항상’으로 표시돼요.',
+        ios: '다음 화면에서 권한을 물어봐요. 백그라운드 위치는 ‘항상’이에요.',
         android: '다음 화면에서 ‘항상 허용’을 선택하고 돌아와 주세요.',
       },
       action: '계속',
