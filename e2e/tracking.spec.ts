@@ -11,7 +11,7 @@ test('a 5 km drive appears as a scored car trip with points', async ({ phone, pa
   await phone.pressButton('Open dev panel');
   await phone.pressButton('5 km drive');
 
-  const row = page.getByRole('button', { name: /5\.0 km/ });
+  const row = page.getByRole('button', { name: /5\.0 km ·/ });
   await expect(row).toContainText('Safety 100');
   await expect(row).toContainText('+5 P');
 });
@@ -72,7 +72,7 @@ test('a trip whose finish response was lost is paid once', async ({ phone, page 
 
   await replayScenario(phone, 'drive');
 
-  await expect(page.getByRole('button', { name: /5\.0 km/ })).toContainText('Safety 100');
+  await expect(page.getByRole('button', { name: /5\.0 km ·/ })).toContainText('Safety 100');
   expect((await phone.fetchJson('/me')).pointsBalance).toBe(5);
 });
 
