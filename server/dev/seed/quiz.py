@@ -14,7 +14,8 @@ from dev.seed.users import MEMBER_PHONES
 from gilmoa.clock import get_seoul_date, get_seoul_day_start
 from gilmoa.context import AppContext
 from gilmoa.localization import Language
-from gilmoa.quiz.entries import append_answer, join_quiz
+from gilmoa.quiz.answers import append_answer
+from gilmoa.quiz.entries import join_quiz
 from gilmoa.quiz.models import Quiz
 from gilmoa.quiz.scheduling import find_quiz_by_date, schedule_quiz, update_quiz
 from gilmoa.quiz.schemas import QuizAnswerRequest, QuizDraft
@@ -75,13 +76,14 @@ async def answer_as_sample_players(context: AppContext, now: datetime) -> None:
     async with context.session_factory.begin() as session:
         quiz = await ensure_sample_quiz(session, quiz_date=phase.quiz_date)
         question = quiz.questions[phase.opened_count - 1]
+        connection = await session.connection()
         for member_index, user_id in enumerate(await _list_member_ids(session)):
             is_mistake = MISTAKE_INDEX_BY_MEMBER_INDEX.get(member_index) == question.index
             answer = QuizAnswerRequest(
                 question_index=question.index,
                 option_index=(question.answer + is_mistake) % OPTION_COUNT,
             )
-            await append_answer(session, answer, quiz_id=quiz.id, user_id=user_id, now=now)
+            await append_answer(connection, answer, quiz_id=quiz.id, user_id=user_id, now=now)
 
 
 async def _ensure_current_quizzes(session: AsyncSession, *, now: datetime) -> None:

@@ -1,10 +1,10 @@
 from fastapi import APIRouter, WebSocket
 
 from gilmoa.auth.dependencies import CurrentUser, SessionId
-from gilmoa.auth.sessions import authenticate_session
 from gilmoa.auth.sockets import serve_authenticated_socket
 from gilmoa.dependencies import Context, Now, PathId, Transaction
 from gilmoa.quiz import entries
+from gilmoa.quiz.answers import submit_answer
 from gilmoa.quiz.runtime import Runtime, run_quiz_tasks
 from gilmoa.quiz.schemas import QuizAnswerRequest, QuizEntryResponse, QuizTodayResponse
 
@@ -46,16 +46,9 @@ async def answer_quiz_question(
     # No dependency waits for a connection, so this is the arrival time.
     now = context.dependencies.clock.now()
     with runtime.barrier.track_answer(now):
-        answers = await entries.append_session_answer(
+        answers = await submit_answer(
             context.engine, body, quiz_id=quiz_id, session_id=session_id, now=now
         )
-        if answers is None:
-            # Not the Transaction dependency: it must commit while the answer is still tracked.
-            async with context.session_factory.begin() as session:
-                user = await authenticate_session(session, session_id=session_id, now=now)
-                answers = await entries.submit_answer(
-                    session, body, quiz_id=quiz_id, user_id=user.id, now=now
-                )
     return QuizEntryResponse(answers=answers)
 
 

@@ -35,6 +35,30 @@ async def test_join_is_refused_before_the_day_of_the_quiz(create_quiz, account):
     assert get_error(await quiz.join(account)) == (409, "quiz_entry_not_open")
 
 
+async def test_join_of_an_unknown_quiz_is_not_found(quiz, account):
+    quiz.id = uuid4()
+
+    assert get_error(await quiz.join(account)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("elapsed_s", [-0.001, 11, 24 * 3600])
+async def test_refused_answer_to_the_first_question_does_not_join(quiz, account, elapsed_s):
+    quiz.set_elapsed(elapsed_s)
+
+    await quiz.answer(account, 0)
+
+    quiz.set_elapsed(11)
+    assert (await get_today(account))["entry"] is None
+
+
+async def test_concurrent_answers_that_join_count_as_one(quiz, account):
+    quiz.set_elapsed(1)
+
+    await asyncio.gather(*(quiz.answer(account, 0, option) for option in range(4)))
+
+    assert len((await get_today(account))["entry"]["answers"]) == 1
+
+
 async def test_answer_to_the_first_question_joins(quiz, account):
     quiz.set_elapsed(3)
 
