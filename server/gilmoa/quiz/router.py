@@ -45,7 +45,7 @@ async def answer_quiz_question(
 ) -> QuizEntryResponse:
     # No dependency waits for a connection, so this is the arrival time.
     now = context.dependencies.clock.now()
-    with runtime.barrier.track_answer(now):
+    with runtime.barrier.track_answer():
         answers = await submit_answer(
             context.engine, body, quiz_id=quiz_id, session_id=session_id, now=now
         )

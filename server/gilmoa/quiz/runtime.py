@@ -40,7 +40,7 @@ async def run_quiz_tasks(app: FastAPI) -> AsyncIterator[None]:
     app.state.quiz_runtime = runtime
     tasks = [
         asyncio.create_task(_repeat_forever(step))
-        for step in (runtime.feed.publish_changes, runtime.barrier.hold_while_needed)
+        for step in (runtime.feed.publish_changes, runtime.barrier.hold_during_last_round)
     ]
     try:
         yield
