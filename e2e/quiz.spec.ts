@@ -86,6 +86,16 @@ test('a player leaves the quiz after confirming', async ({ api, page, phone }) =
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('the lobby keeps the screen awake', async ({ page, phone }) => {
+  await page.addInitScript(() => {
+    navigator.wakeLock.request = async (type) => Object.assign(window, { wakeLockType: type });
+  });
+
+  await phone.openSignedIn('/quiz');
+
+  await expect.poll(() => page.evaluate('window.wakeLockType')).toBe('screen');
+});
+
 test('the dev panel starts a quiz within seconds', async ({ page, phone }) => {
   await phone.openSignedIn('/');
 

@@ -1,3 +1,5 @@
+import { useKeepAwake } from 'expo-keep-awake';
+
 import { LeaveQuizSheet } from '../components/quiz/LeaveQuizSheet';
 import { QuizContent } from '../components/quiz/QuizContent';
 import { ErrorState, Screen, ScrollContent, Skeleton } from '../components/ui';
@@ -9,6 +11,8 @@ import { useLocale } from '../hooks/useLocale';
 const SKELETON_HEIGHTS = [172, 82, 56, 200];
 
 export function QuizScreen() {
+  // The release of a wake lock that the system refused would otherwise be an unhandled rejection.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { title } = useLocale().quiz;
   const { snapshot, error, refresh } = useLiveQuiz();
   const answering = useQuizAnswer(snapshot);
