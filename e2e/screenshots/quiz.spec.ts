@@ -84,10 +84,15 @@ test('late, offline and without a quiz', async ({ api, locale, page, phone, stri
   await captureScreen(page, 'quiz-none');
 });
 
-test('the Home card while live', async ({ api, page, phone, strings }) => {
+test('the Home card during and after the quiz', async ({ api, page, phone, strings }) => {
   const quiz = await startQuiz(api);
   await quiz.openQuestion(0);
   await phone.openSignedIn('/');
   await expect(phone.getText(strings.quiz.card.live)).toBeVisible();
   await captureScreen(page, 'quiz-home-live');
+
+  await quiz.finish();
+  await phone.synchronizeClock();
+  await expect(phone.getText(strings.quiz.card.startsIn)).toBeVisible();
+  await captureScreen(page, 'quiz-home-tomorrow');
 });

@@ -10,12 +10,16 @@ import {
 } from '../../../test/apiServer/routes/quiz';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
-const NEXT_QUIZ = buildQuizSummary({ startsAt: getQuizTime(86_400), endsAt: getQuizTime(86_550) });
+const DAY_S = 86_400;
 
-async function openHome(elapsedS) {
+async function openHome(elapsedS, { nextQuizDelayS = DAY_S } = {}) {
+  const nextQuiz = buildQuizSummary({
+    startsAt: getQuizTime(nextQuizDelayS),
+    endsAt: getQuizTime(nextQuizDelayS + 150),
+  });
   const server = createDefaultApiServer();
   server.handle('get', '/quiz/today', () =>
-    buildQuizToday({ ...buildLobbyState(), upcomingQuizzes: [NEXT_QUIZ] }),
+    buildQuizToday({ ...buildLobbyState(), upcomingQuizzes: [nextQuiz] }),
   );
   await renderApp('/', { server, nowMs: QUIZ_START_MS + elapsedS * 1000 });
   await advanceTime(1);
@@ -37,8 +41,14 @@ it('turns live at the start without a new response', async () => {
   expect(screen.getByText('Live now')).toBeVisible();
 });
 
-it('names the next quiz after the end', async () => {
+it("counts down to tomorrow's quiz after the end", async () => {
   await openHome(150);
 
-  expect(screen.getByLabelText('Next quiz, Jan 12, Prize 50,000 P')).toBeVisible();
+  expect(screen.getByLabelText('12:30 quiz starts in, 23:57:30, Prize 50,000 P')).toBeVisible();
+});
+
+it('shows the date of a quiz that is more than a day away', async () => {
+  await openHome(150, { nextQuizDelayS: 2 * DAY_S });
+
+  expect(screen.getByLabelText('Next quiz, Jan 13, Prize 50,000 P')).toBeVisible();
 });

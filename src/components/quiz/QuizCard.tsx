@@ -5,7 +5,7 @@ import { useQuizSnapshot } from '../../hooks/quiz/useQuizSnapshot';
 import { useServerNow } from '../../hooks/quiz/useServerNow';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
-import { getSeoulDate, SECOND_MS } from '../../utils/time';
+import { DAY_MS, SECOND_MS } from '../../utils/time';
 import { HomeTile } from '../home/HomeTile';
 
 const UNKNOWN_VALUE = '–';
@@ -23,8 +23,9 @@ export function QuizCard() {
   function getHeadline(): { label: string; value: string } {
     if (!quiz) return { label: title, value: snapshot ? strings.noneScheduled : UNKNOWN_VALUE };
     if (isLive) return { label: title, value: strings.live };
-    return getSeoulDate(quiz.startsAt) === getSeoulDate(nowMs)
-      ? { label: strings.startsIn, value: formatTimer(Date.parse(quiz.startsAt) - nowMs) }
+    const remainingMs = Date.parse(quiz.startsAt) - nowMs;
+    return remainingMs < DAY_MS
+      ? { label: strings.startsIn, value: formatTimer(remainingMs) }
       : { label: strings.next, value: formatDate(quiz.startsAt) };
   }
 
