@@ -63,6 +63,28 @@ it('ignores a socket message that is older than the shown state', async () => {
   expect(screen.getByText('Speed limit 2?')).toBeVisible();
 });
 
+it('keeps the timer on server time when a question arrives 2 s late', async () => {
+  const { getSocket } = await openQuiz(buildRevealState(0), { elapsedS: 14.5, answers: [1] });
+  jest.setSystemTime(Date.now() + 2_500);
+  const serverTime = '2027-01-11T12:30:15+09:00';
+
+  act(() => getSocket().deliver({ serverTime, state: buildQuestionState(1) }));
+  await advanceTime(1);
+
+  expect(screen.getByLabelText('8 seconds left')).toBeVisible();
+});
+
+it('corrects the timer with the next message after the phone clock was changed', async () => {
+  const { getSocket } = await openQuiz(buildRevealState(0), { elapsedS: 14.5, answers: [1] });
+  jest.setSystemTime(Date.now() + 60_000);
+  const serverTime = '2027-01-11T12:30:15+09:00';
+
+  act(() => getSocket().deliver({ serverTime, state: buildQuestionState(1) }));
+  await advanceTime(1);
+
+  expect(screen.getByLabelText('10 seconds left')).toBeVisible();
+});
+
 it('shows the elimination after questions were missed in the background', async () => {
   const { serveState } = await openQuiz(buildQuestionState(1), { elapsedS: 15, answers: [1] });
   act(() => setAppState('background'));
