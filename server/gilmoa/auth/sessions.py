@@ -1,6 +1,7 @@
 """Revocable sessions. A token is a signed session id; the row decides whether it is valid."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -13,6 +14,7 @@ from gilmoa.users.errors import UnauthenticatedError
 from gilmoa.users.models import User
 
 TOKEN_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 # Limits the write of `last_used_at` to one request a day.
 SESSION_TOUCH_INTERVAL = timedelta(days=1)
@@ -34,7 +36,12 @@ def encode_token(session_id: UUID, *, settings: Settings) -> str:
 
 
 def decode_token(token: str, *, settings: Settings) -> UUID:
-    key = settings.session_secret.get_secret_value()
+    return _verify_token(token, settings.session_secret.get_secret_value())
+
+
+# A token has no expiry, so the result depends only on the arguments. Refusals are not cached.
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str, key: str) -> UUID:
     try:
         return UUID(jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})["sid"])
     except jwt.InvalidTokenError:
