@@ -13,7 +13,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
-    # The quiz's settlement barrier holds one connection while answers need another.
+    # The quiz's settlement barrier holds one connection while requests need another.
     database_pool_size: int = Field(default=20, ge=2)
 
 

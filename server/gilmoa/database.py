@@ -33,6 +33,7 @@ from gilmoa.config import DatabaseSettings
 
 ROUTE_DATA_SCHEMA = "route_data"
 CONNECT_TIMEOUT_S = 5
+UNCHECKED_CONNECTION_MAX_AGE_S = 300
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -79,12 +80,28 @@ def get_driver_url(database_url: str) -> URL:
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    # After a restart of PostgreSQL, each pooled connection would fail a request without the ping.
+    return _create_engine(settings, pool_size=settings.database_pool_size, pool_pre_ping=True)
+
+
+def create_autocommit_engine(settings: DatabaseSettings, *, pool_size: int) -> AsyncEngine:
+    """Return an engine on which a statement takes one round trip: no ping, BEGIN or COMMIT.
+
+    A statement fails if PostgreSQL has restarted recently, so the client must retry.
+    """
+    return _create_engine(
+        settings,
+        pool_size=pool_size,
+        pool_recycle=UNCHECKED_CONNECTION_MAX_AGE_S,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
+    )
+
+
+def _create_engine(settings: DatabaseSettings, **options: object) -> AsyncEngine:
     return create_async_engine(
         get_driver_url(settings.database_url),
-        pool_size=settings.database_pool_size,
         max_overflow=0,
-        # After a restart of PostgreSQL, each pooled connection would otherwise fail a request.
-        pool_pre_ping=True,
         # Statement parameters contain phone numbers and coordinates, which logs must not.
         hide_parameters=True,
         connect_args={
@@ -94,6 +111,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
             # average user, so it can read the whole history of an active one.
             "prepare_threshold": None,
         },
+        **options,
     )
 
 

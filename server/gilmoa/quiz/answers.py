@@ -67,7 +67,7 @@ SELECT_ENTRY = (
 
 
 async def submit_answer(
-    engine: AsyncEngine,
+    autocommit_engine: AsyncEngine,
     answer: QuizAnswerRequest,
     *,
     quiz_id: UUID,
@@ -80,9 +80,8 @@ async def submit_answer(
     changes nothing.
     """
     parameters = _build_parameters(answer, quiz_id=quiz_id, now=now) | {"session_id": session_id}
-    async with engine.connect() as connection:
-        # The usual answer is then authenticated, stored and committed in one round trip.
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
+    async with autocommit_engine.connect() as connection:
+        # The usual answer is authenticated, stored and committed in this one round trip.
         answers: list[int] | None = await connection.scalar(APPEND_FOR_SESSION, parameters)
         if answers is not None:
             return answers

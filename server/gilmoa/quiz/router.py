@@ -13,7 +13,7 @@ router = APIRouter(prefix="/quiz", tags=["quiz"], lifespan=run_quiz_tasks)
 
 @router.get("/today")
 async def get_today_quiz(
-    user: CurrentUser, session: Transaction, runtime: Runtime, context: Context
+    user: CurrentUser, session: Transaction, runtime: Runtime
 ) -> QuizTodayResponse:
     state = await runtime.feed.get_state(session)
     answers = None
@@ -21,7 +21,7 @@ async def get_today_quiz(
         answers = await entries.find_answers(session, quiz_id=state.quiz.id, user_id=user.id)
     return QuizTodayResponse(
         # The app sets its timers by this value, so it is read after every wait.
-        server_time=context.dependencies.clock.now(),
+        server_time=runtime.clock.now(),
         state=state,
         entry=None if answers is None else QuizEntryResponse(answers=answers),
     )
@@ -37,17 +37,13 @@ async def join_quiz(
 
 @router.post("/{id}/answer")
 async def answer_quiz_question(
-    quiz_id: PathId,
-    body: QuizAnswerRequest,
-    session_id: SessionId,
-    runtime: Runtime,
-    context: Context,
+    quiz_id: PathId, body: QuizAnswerRequest, session_id: SessionId, runtime: Runtime
 ) -> QuizEntryResponse:
     # No dependency waits for a connection, so this is the arrival time.
-    now = context.dependencies.clock.now()
+    now = runtime.clock.now()
     with runtime.barrier.track_answer():
         answers = await submit_answer(
-            context.engine, body, quiz_id=quiz_id, session_id=session_id, now=now
+            runtime.answer_engine, body, quiz_id=quiz_id, session_id=session_id, now=now
         )
     return QuizEntryResponse(answers=answers)
 

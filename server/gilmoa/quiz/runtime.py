@@ -1,4 +1,4 @@
-"""The quiz's background tasks in an API process."""
+"""The quiz's resources and background tasks in an API process."""
 
 import asyncio
 import logging
@@ -8,8 +8,12 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, FastAPI
+from sqlalchemy.ext.asyncio import AsyncEngine
 from starlette.requests import HTTPConnection
 
+from gilmoa.clock import Clock
+from gilmoa.context import AppContext
+from gilmoa.database import create_autocommit_engine
 from gilmoa.quiz.barrier import SettlementBarrier
 from gilmoa.quiz.feed import QuizFeed
 
@@ -18,10 +22,14 @@ logger = logging.getLogger(__name__)
 # The tasks poll the clock instead of sleeping until the next phase, because a clock can jump.
 POLL_INTERVAL_S = 0.05
 ERROR_RETRY_DELAY_S = 1.0
+ANSWER_POOL_SIZE = 10
 
 
 @dataclass(frozen=True)
 class QuizRuntime:
+    clock: Clock
+    # A pool of its own, so that answers and the load of the next phase do not queue together.
+    answer_engine: AsyncEngine
     feed: QuizFeed
     barrier: SettlementBarrier
 
@@ -36,7 +44,13 @@ Runtime = Annotated[QuizRuntime, Depends(get_runtime)]
 
 @asynccontextmanager
 async def run_quiz_tasks(app: FastAPI) -> AsyncIterator[None]:
-    runtime = QuizRuntime(QuizFeed(app.state.context), SettlementBarrier(app.state.context))
+    context: AppContext = app.state.context
+    runtime = QuizRuntime(
+        clock=context.dependencies.clock,
+        answer_engine=create_autocommit_engine(context.settings, pool_size=ANSWER_POOL_SIZE),
+        feed=QuizFeed(context),
+        barrier=SettlementBarrier(context),
+    )
     app.state.quiz_runtime = runtime
     tasks = [
         asyncio.create_task(_repeat_forever(step))
@@ -48,6 +62,7 @@ async def run_quiz_tasks(app: FastAPI) -> AsyncIterator[None]:
         for task in tasks:
             task.cancel()
         await asyncio.wait(tasks)
+        await runtime.answer_engine.dispose()
 
 
 async def _repeat_forever(step: Callable[[], Awaitable[None]]) -> None:

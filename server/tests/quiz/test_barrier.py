@@ -30,15 +30,16 @@ async def wait_for_pending_answer(barrier):
 
 
 async def test_settlement_waits_for_an_on_time_answer_without_a_connection(
-    barrier, quiz, account, context, worker_context, clock
+    app, barrier, quiz, account, worker_context, clock
 ):
+    engine = app.state.quiz_runtime.answer_engine
     await quiz.answer_correctly([account], question_count=9)
     quiz.set_elapsed(145.999)
     await wait_for_lock(worker_context, is_granted=True)
 
     async with AsyncExitStack() as pool_connections:
-        while context.engine.pool.checkedout() < context.engine.pool.size():
-            await pool_connections.enter_async_context(context.engine.connect())
+        while engine.pool.checkedout() < engine.pool.size():
+            await pool_connections.enter_async_context(engine.connect())
         answering = asyncio.create_task(quiz.answer(account, 9))
         await wait_for_pending_answer(barrier)
         quiz.set_elapsed(200)
