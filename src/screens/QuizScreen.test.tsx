@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildEndedState,
@@ -126,6 +127,19 @@ describe('reveal', () => {
     await openQuiz(buildRevealState(1), { elapsedS: 26, answers });
 
     expect(screen.getByText(verdict)).toBeVisible();
+  });
+});
+
+describe('screen reader', () => {
+  it.each([
+    ['Speed limit 2?', buildQuestionState(1)],
+    ['Correct!', buildRevealState(1)],
+  ])('announces "%s" when its phase starts', async (expectedText, state) => {
+    const { pushState } = await openQuiz(buildRevealState(0), { elapsedS: 14, answers: [1, 1] });
+
+    await pushState(state);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedText);
   });
 });
 

@@ -4,6 +4,7 @@ import type { Quiz, QuizEntry, QuizQuestion } from '../../api/quiz';
 import { getPlayerStatus, getQuestionOutcome } from '../../hooks/quiz/playerStatus';
 import { useOutcomeHaptics } from '../../hooks/quiz/useOutcomeHaptics';
 import type { QuizAnswering } from '../../hooks/quiz/useQuizAnswer';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLocale } from '../../hooks/useLocale';
@@ -49,6 +50,7 @@ export function LiveQuestion({
   const status = isSending ? 'playing' : getPlayerStatus(quiz, entry);
   const outcome = isSending ? null : getQuestionOutcome(quiz, entry, question.index);
   useOutcomeHaptics(outcome);
+  useAnnouncement(outcome ? strings.verdicts[outcome] : question.text);
 
   return (
     <Screen footer={<LiveFooter status={status} prizePool={quiz.prizePool} />}>

@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { Text } from './Text';
 
@@ -12,10 +10,7 @@ interface ErrorTextProps {
 export function ErrorText({ error }: ErrorTextProps) {
   const getErrorMessage = useErrorMessage();
   const message = error instanceof Error ? getErrorMessage(error) : error;
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (
