@@ -1,7 +1,7 @@
 import { useAtom } from 'jotai';
 
-import { usePermissionFlow } from '../../hooks/permissions/usePermissionFlow';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { usePermissionFlow } from '../../hooks/permissions/usePermissionFlow';
 import { useLocale } from '../../hooks/useLocale';
 import { quizReminderEnabledAtom } from '../../state/quiz';
 import { ListGroup, SwitchRow } from '../ui';
@@ -10,13 +10,15 @@ export function QuizReminderRow() {
   const { reminder: strings } = useLocale().quiz;
   const [isSwitchedOn, setIsSwitchedOn] = useAtom(quizReminderEnabledAtom);
   const permission = useNotificationPermission();
-  const { requestNotifications } = usePermissionFlow();
+  const { requestNotifications, openSettings } = usePermissionFlow();
   const isAllowed = permission?.status === 'granted';
   const isBlocked = !isAllowed && permission?.canAskAgain === false;
 
   function changeReminder(isOn: boolean): void {
     setIsSwitchedOn(isOn);
-    if (isOn && !isAllowed) requestNotifications();
+    if (!isOn || isAllowed) return;
+    if (isBlocked) openSettings();
+    else requestNotifications();
   }
 
   return (
@@ -26,7 +28,6 @@ export function QuizReminderRow() {
         title={strings.title}
         subtitle={isBlocked ? strings.blockedHint : undefined}
         value={isSwitchedOn && isAllowed}
-        isDisabled={isBlocked}
         onChange={changeReminder}
       />
     </ListGroup>

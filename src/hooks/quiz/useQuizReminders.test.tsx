@@ -1,4 +1,5 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createDefaultApiServer } from '../../../test/apiServer';
 import {
@@ -43,6 +44,19 @@ it('schedules nothing without the notification permission', async () => {
   const { getReminders } = await launchApp({ permissions });
 
   expect(getReminders()).toEqual([]);
+});
+
+it('opens Settings from the switch when notifications are blocked', async () => {
+  const permissions = { notifications: { status: 'denied', canAskAgain: false } };
+  const { services } = await launchApp({ permissions });
+  const openSettings = jest.spyOn(services.permissions, 'openSettings');
+  act(() => router.push('/quiz'));
+  await advanceTime(1);
+
+  fireEvent(screen.getByRole('switch', { name: 'Remind me at 12:25' }), 'valueChange', true);
+  await advanceTime(1);
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 it('cancels the reminders when they are switched off', async () => {
