@@ -25,12 +25,12 @@ test('a winning quiz', async ({ api, locale, page, phone, strings }) => {
       await quiz.revealQuestion(index);
       await expect(phone.getText(live.verdicts.right)).toBeVisible();
       await captureScreen(page, 'quiz-right');
+      await phone.pressButton(strings.common.close);
+      await expect(phone.getText(leave.message)).toBeVisible();
+      await captureScreen(page, 'quiz-leave');
+      await phone.pressButton(strings.common.cancel);
     }
   }
-  await phone.pressButton(strings.common.close);
-  await expect(phone.getText(leave.message)).toBeVisible();
-  await captureScreen(page, 'quiz-leave');
-  await phone.pressButton(strings.common.cancel);
 
   await quiz.finish();
   await expect(phone.getText(result.won)).toBeVisible();

@@ -173,23 +173,28 @@ describe('result', () => {
 });
 
 describe('back navigation', () => {
-  async function goBackFromQuestion(answers) {
-    const app = await openQuiz(buildQuestionState(1), { elapsedS: 15, answers });
+  async function goBackFromQuestion(index, answers) {
+    await openQuiz(buildQuestionState(index), { elapsedS: 15 * index, answers });
     act(() => router.push('/quiz'));
     await advanceTime(1);
     act(() => router.back());
     await advanceTime(1);
-    return app;
   }
 
   it('asks a player before leaving', async () => {
-    await goBackFromQuestion([1]);
+    await goBackFromQuestion(1, [1]);
 
     expect(screen.getByText('Leave the quiz?')).toBeOnTheScreen();
   });
 
+  it('lets a player leave at once after the last answer', async () => {
+    await goBackFromQuestion(9, listRightAnswers(10));
+
+    expect(screen.queryByText('Leave the quiz?')).toBeNull();
+  });
+
   it('lets a watcher leave at once', async () => {
-    await goBackFromQuestion([0]);
+    await goBackFromQuestion(1, [0]);
 
     expect(screen.queryByText('Leave the quiz?')).toBeNull();
   });

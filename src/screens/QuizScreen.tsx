@@ -17,8 +17,11 @@ export function QuizScreen() {
   const { snapshot, error, refresh } = useLiveQuiz();
   const answering = useQuizAnswer(snapshot);
   const quiz = snapshot?.state.quiz;
-  const isPlaying =
-    !!quiz?.question && getPlayerStatus(quiz, snapshot?.entry ?? null) === 'playing';
+  const entry = snapshot?.entry ?? null;
+  const hasQuestionsToAnswer =
+    !!quiz?.question &&
+    getPlayerStatus(quiz, entry) === 'playing' &&
+    entry?.answers.length !== quiz.questionCount;
 
   return (
     <>
@@ -35,7 +38,7 @@ export function QuizScreen() {
           </ScrollContent>
         </Screen>
       )}
-      <LeaveQuizSheet isPlaying={isPlaying} />
+      <LeaveQuizSheet isPlaying={hasQuestionsToAnswer} />
     </>
   );
 }
