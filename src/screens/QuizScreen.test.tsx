@@ -159,6 +159,12 @@ describe('result', () => {
     expect(screen.getByText('You went out at question 3')).toBeVisible();
   });
 
+  it('shows the wrong choice under the right answer', async () => {
+    await openQuiz(buildEndedState(PAYOUT), { elapsedS: 150, answers: [0] });
+
+    expect(screen.getByText('Answer: 30 km/h You chose: 20 km/h')).toBeVisible();
+  });
+
   it('announces the rollover when nobody survived', async () => {
     await openQuiz(buildEndedState({ winnerCount: 0, prizeShare: 0 }), { elapsedS: 150 });
 

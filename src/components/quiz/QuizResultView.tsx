@@ -2,12 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Quiz, QuizEntry, QuizResult, QuizSummary } from '../../api/quiz';
-import { getPlayerStatus, getQuestionOutcome } from '../../hooks/quiz/playerStatus';
+import { getPlayerStatus } from '../../hooks/quiz/playerStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
-import { Card, Icon, ListGroup, ListRow, Row, SectionHeader, Stat } from '../ui';
+import { Card, ListGroup, Row, SectionHeader, Stat } from '../ui';
+import { AnswerReviewRow } from './AnswerReviewRow';
 import { NextQuizCard } from './NextQuizCard';
-import { OUTCOME_STYLES } from './outcomeStyles';
 import { QuizReminderRow } from './QuizReminderRow';
 import { ResultHero } from './ResultHero';
 
@@ -44,19 +44,9 @@ export function QuizResultView({ quiz, result, entry, nextQuiz }: QuizResultView
 
       <SectionHeader title={strings.reviewTitle} />
       <ListGroup>
-        {result.questions.map(({ index, text, options }) => {
-          const outcome = getQuestionOutcome(quiz, entry, index) ?? 'watched';
-          const rightOption = options.find((_, option) => option === quiz.revealedAnswers[index]);
-          const { icon, color } = OUTCOME_STYLES[outcome];
-          return (
-            <ListRow
-              key={index}
-              title={`${index + 1}. ${text}`}
-              subtitle={strings.rightAnswer(rightOption ?? '')}
-              trailing={outcome !== 'watched' && <Icon name={icon} color={color} />}
-            />
-          );
-        })}
+        {result.questions.map((question) => (
+          <AnswerReviewRow key={question.index} quiz={quiz} question={question} entry={entry} />
+        ))}
       </ListGroup>
     </>
   );

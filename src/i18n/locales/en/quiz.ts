@@ -75,6 +75,7 @@ export const quiz = {
     prizeShare: 'Prize share',
     reviewTitle: "Today's answers",
     rightAnswer: (option: string) => `Answer: ${option}`,
+    chosenAnswer: (option: string) => `You chose: ${option}`,
   },
   noQuiz: {
     title: 'No quiz today',

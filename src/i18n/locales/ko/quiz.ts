@@ -70,6 +70,7 @@ export const quiz: Locale['quiz'] = {
     prizeShare: '1인당 상금',
     reviewTitle: '오늘의 정답',
     rightAnswer: (option) => `정답: ${option}`,
+    chosenAnswer: (option) => `내 답: ${option}`,
   },
   noQuiz: {
     title: '오늘은 퀴즈가 없어요',
