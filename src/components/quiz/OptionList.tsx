@@ -1,8 +1,7 @@
 import type { QuizQuestion } from '../../api/quiz';
-import { useServerNow } from '../../hooks/quiz/useServerNow';
+import { useClockValue } from '../../hooks/quiz/useClockValue';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
-import { SECOND_MS } from '../../utils/time';
 import { Column } from '../ui';
 import { OptionButton, type OptionTone } from './OptionButton';
 
@@ -29,8 +28,10 @@ export function OptionList({
 }: OptionListProps) {
   const { live: strings } = useLocale().quiz;
   const { formatNumber } = useFormatter();
-  const isOpen = useServerNow(clockOffsetMs, SECOND_MS) < Date.parse(closesAt) && !answerCounts;
-  const canChoose = isPlayer && isOpen && chosenIndex === undefined;
+  const hasTimeLeft = useClockValue(
+    (phoneTimeMs) => phoneTimeMs + clockOffsetMs < Date.parse(closesAt),
+  );
+  const canChoose = isPlayer && hasTimeLeft && !answerCounts && chosenIndex === undefined;
   const totalCount = answerCounts?.reduce((sum, count) => sum + count, 0);
 
   function getTone(index: number): OptionTone {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { NetworkError } from '../../api/errors';
 import { fetchQuizToday } from '../../api/quiz';
@@ -6,6 +6,7 @@ import { SECOND_MS } from '../../utils/time';
 import { useIsOnline } from '../useIsOnline';
 import { useRuntime } from '../useRuntime';
 import { getPhaseRemainingMs, type QuizSnapshot } from './quizSnapshot';
+import { useClockValue } from './useClockValue';
 import { storeQuizToday, useQuizSnapshot } from './useQuizSnapshot';
 import { useQuizSocket } from './useQuizSocket';
 
@@ -43,9 +44,8 @@ export function useLiveQuiz(): LiveQuiz {
   const [pollError, setPollError] = useState<Error | null>(null);
   const lastPollMs = useRef(-Infinity);
 
-  const isOutdated = useSyncExternalStore(
-    subscribeToChecks,
-    () => !!snapshot && getPhaseRemainingMs(snapshot, clock.now()) < -MAX_OVERDUE_MS,
+  const isOutdated = useClockValue(
+    (phoneTimeMs) => !!snapshot && getPhaseRemainingMs(snapshot, phoneTimeMs) < -MAX_OVERDUE_MS,
   );
 
   const pollIfDue = useEffectEvent(() => {
@@ -59,16 +59,14 @@ export function useLiveQuiz(): LiveQuiz {
       storeQuizToday(runtime, today);
     }, setPollError);
   });
-  useEffect(() => subscribeToChecks(() => pollIfDue()), []);
+  useEffect(() => {
+    const intervalId = setInterval(() => pollIfDue(), CHECK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
 
   return {
     snapshot: isOutdated ? undefined : snapshot,
     error: isOnline ? (pollError ?? queryError) : new NetworkError('The device is offline'),
     refresh: () => refetch(),
   };
-}
-
-function subscribeToChecks(check: () => void): () => void {
-  const intervalId = setInterval(check, CHECK_INTERVAL_MS);
-  return () => clearInterval(intervalId);
 }

@@ -1,6 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
-import { useRuntime } from '../useRuntime';
+import { useClockValue } from './useClockValue';
 
 const MAX_POLL_INTERVAL_MS = 250;
 
@@ -9,14 +7,8 @@ const MAX_POLL_INTERVAL_MS = 250;
  * Unlike `useNow`, it reads the clock in the same render as a new `clockOffsetMs`.
  */
 export function useServerNow(clockOffsetMs: number, resolutionMs: number): number {
-  const { clock } = useRuntime().services;
-  const getPeriod = () => Math.floor((clock.now() + clockOffsetMs) / resolutionMs);
-  const subscribe = useCallback(
-    (checkPeriod: () => void) => {
-      const intervalId = setInterval(checkPeriod, Math.min(resolutionMs, MAX_POLL_INTERVAL_MS));
-      return () => clearInterval(intervalId);
-    },
-    [resolutionMs],
+  return useClockValue(
+    (phoneTimeMs) => Math.floor((phoneTimeMs + clockOffsetMs) / resolutionMs) * resolutionMs,
+    Math.min(resolutionMs, MAX_POLL_INTERVAL_MS),
   );
-  return useSyncExternalStore(subscribe, getPeriod) * resolutionMs;
 }
