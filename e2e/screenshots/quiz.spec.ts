@@ -84,6 +84,44 @@ test('late, offline and without a quiz', async ({ api, locale, page, phone, stri
   await captureScreen(page, 'quiz-none');
 });
 
+test('loading, a missed answer and the wait for settlement', async ({
+  api,
+  locale,
+  page,
+  phone,
+  strings,
+}) => {
+  const { lobby, live, settling } = strings.quiz;
+  const quiz = await startQuiz(api, { language: getLanguage(locale) });
+  await page.routeWebSocket('**/quiz/socket', (socket) => socket.close());
+  let allowResponse;
+  const responseAllowed = new Promise((resolve) => (allowResponse = resolve));
+  await page.route('**/quiz/today', async (route) => {
+    await responseAllowed;
+    const today = await (await route.fetch()).json();
+    today.state.quiz.result = null;
+    await route.fulfill({ json: today });
+  });
+  await phone.openSignedIn('/quiz');
+  await expect(phone.getText(strings.quiz.title)).toBeVisible();
+  await captureScreen(page, 'quiz-loading');
+
+  allowResponse();
+  await phone.pressButton(lobby.join);
+  await expect(phone.getText(lobby.joined)).toBeVisible();
+  await quiz.openQuestion(0);
+  await quiz.revealQuestion(0);
+  await phone.synchronizeClock();
+  await expect(phone.getText(live.verdicts.timedOut)).toBeVisible();
+  await captureScreen(page, 'quiz-timed-out');
+
+  await quiz.finish();
+  await phone.synchronizeClock();
+  await expect(phone.getText(settling.title)).toBeVisible();
+  await captureScreen(page, 'quiz-settling');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('the Home card during and after the quiz', async ({ api, page, phone, strings }) => {
   const quiz = await startQuiz(api);
   await quiz.openQuestion(0);
