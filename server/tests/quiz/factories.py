@@ -64,3 +64,7 @@ async def get_today(account):
 
 async def get_public_quiz(account):
     return (await get_today(account))["state"]["quiz"]
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
