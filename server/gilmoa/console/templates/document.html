@@ -6,7 +6,10 @@
   <meta name="robots" content="noindex">
   <title>{% block title %}{% endblock %} · Gilmoa Console</title>
   <link rel="icon" href="{{ root }}/static/icon.svg">
-  <link rel="stylesheet" href="{{ root }}/static/console.css">
+  <link rel="stylesheet" href="{{ root }}/static/base.css">
+  <link rel="stylesheet" href="{{ root }}/static/layout.css">
+  <link rel="stylesheet" href="{{ root }}/static/components.css">
+  <link rel="stylesheet" href="{{ root }}/static/forms.css">
 </head>
 <body>
 {% block body %}{% endblock %}
