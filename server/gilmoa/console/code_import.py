@@ -3,12 +3,19 @@
 import asyncio
 import re
 import unicodedata
+from collections.abc import Iterator
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gilmoa.console.csv_table import Columns, TableRow, normalize_label, read_table
-from gilmoa.console.errors import CsvError
+from gilmoa.console.csv_table import (
+    Columns,
+    TableRow,
+    normalize_label,
+    read_single_column,
+    read_table,
+)
+from gilmoa.console.errors import CsvError, MissingHeaderError
 from gilmoa.rewards.errors import DuplicatePartnerCodeError, InvalidPartnerCodeError
 from gilmoa.rewards.partner_codes import add_partner_codes
 
@@ -20,25 +27,33 @@ SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 TEXT_FORMULA_PATTERN = re.compile(r'^="(.*)"$')
 # These would pass as codes.
 SUMMARY_LABELS = {"total", "totals", "subtotal"}
+MISSING_HEADER_CAUSE = (
+    "The file has no header “code”. If it is one column of codes with no title, "
+    "tick “The first row is already a code” and choose it again. Otherwise add that header."
+)
 
 
-def parse_codes(content: bytes) -> dict[str, int]:
+def parse_codes(content: bytes, *, is_first_row_code: bool = False) -> dict[str, int]:
     """Return the row number of each code, in file order."""
     row_number_by_code: dict[str, int] = {}
-    for row in read_table(content, CODE_COLUMNS):
+    for row in _read_rows(content, is_first_row_code=is_first_row_code):
         code = _parse_code(row)
         if code in row_number_by_code:
             cause = f"“{code}” is a duplicate of row {row_number_by_code[code]}."
             raise CsvError(cause, row_number=row.number)
         row_number_by_code[code] = row.number
     if not row_number_by_code:
-        raise CsvError("The file has no rows below its header.")
+        raise CsvError("The file has no codes.")
     return row_number_by_code
 
 
-async def import_codes(session: AsyncSession, content: bytes, *, item_id: UUID) -> int:
+async def import_codes(
+    session: AsyncSession, content: bytes, *, item_id: UUID, is_first_row_code: bool
+) -> int:
     """Add every code of the file and return their number, or add none and raise a CsvError."""
-    row_number_by_code = await asyncio.to_thread(parse_codes, content)
+    row_number_by_code = await asyncio.to_thread(
+        parse_codes, content, is_first_row_code=is_first_row_code
+    )
     try:
         await add_partner_codes(session, item_id=item_id, codes=list(row_number_by_code))
     except (DuplicatePartnerCodeError, InvalidPartnerCodeError) as error:
@@ -49,6 +64,16 @@ async def import_codes(session: AsyncSession, content: bytes, *, item_id: UUID) 
             cause = error.message.render("en", **error.values)
         raise CsvError(cause, row_number=row_number_by_code[code]) from None
     return len(row_number_by_code)
+
+
+def _read_rows(content: bytes, *, is_first_row_code: bool) -> Iterator[TableRow]:
+    """A title such as 20270114 looks like a code, so only the operator can rule one out."""
+    try:
+        return read_table(content, CODE_COLUMNS)
+    except MissingHeaderError:
+        if not is_first_row_code:
+            raise CsvError(MISSING_HEADER_CAUSE) from None
+        return read_single_column(content, "code")
 
 
 def _parse_code(row: TableRow) -> str:

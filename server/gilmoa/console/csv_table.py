@@ -10,7 +10,7 @@ from itertools import count, islice
 
 import charset_normalizer
 
-from gilmoa.console.errors import CsvError
+from gilmoa.console.errors import CsvError, MissingHeaderError
 
 ENCODINGS = ["utf_8", "utf_16", "cp949"]
 DELIMITERS = ",;\t"
@@ -28,7 +28,7 @@ class TableRow:
 
 
 def read_table(content: bytes, columns: Columns) -> Iterator[TableRow]:
-    """Yield the non-blank rows below the header. Columns that are not in `columns` are ignored."""
+    """Return the non-blank rows below the header. Columns that are not in `columns` are ignored."""
     text = _decode_content(content)
     column_by_header = {
         normalize_label(header): column
@@ -46,7 +46,7 @@ def read_table(content: bytes, columns: Columns) -> Iterator[TableRow]:
         if set(name_columns(cells)) >= set(columns)
     ]
     if not headers:
-        raise CsvError(f"The file has no header row with: {', '.join(columns)}.")
+        raise MissingHeaderError(columns)
     # The right delimiter splits the header into the most cells.
     delimiter, header_number, header_cells = max(headers, key=lambda header: len(header[2]))
     column_names = name_columns(header_cells)
@@ -54,14 +54,30 @@ def read_table(content: bytes, columns: Columns) -> Iterator[TableRow]:
         if column_names.count(column) > 1:
             raise CsvError(f"There is more than one “{column}” column.", row_number=header_number)
 
-    for row_number, cells in islice(_iterate_rows(text, delimiter), header_number, None):
-        # Joined files repeat their header.
-        if not any(cells) or name_columns(cells) == column_names:
-            continue
-        if any(cells[len(column_names) :]):
-            raise CsvError("It has more cells than the header.", row_number=row_number)
-        cell_by_column = dict(zip(column_names, cells, strict=False))
-        yield TableRow(row_number, {name: cell_by_column.get(name, "") for name in columns})
+    def iterate_body_rows() -> Iterator[TableRow]:
+        for row_number, cells in islice(_iterate_rows(text, delimiter), header_number, None):
+            # Joined files repeat their header.
+            if not any(cells) or name_columns(cells) == column_names:
+                continue
+            if any(cells[len(column_names) :]):
+                raise CsvError("It has more cells than the header.", row_number=row_number)
+            cell_by_column = dict(zip(column_names, cells, strict=False))
+            yield TableRow(row_number, {name: cell_by_column.get(name, "") for name in columns})
+
+    return iterate_body_rows()
+
+
+def read_single_column(content: bytes, column: str) -> Iterator[TableRow]:
+    """Yield every non-blank row of a file that has no header and one cell per row."""
+    # With only one cell per row, it does not matter which delimiter pads it.
+    text = re.sub(f"[{DELIMITERS}]", ",", _decode_content(content))
+    for row_number, cells in _iterate_rows(text, ","):
+        filled_cells = [cell for cell in cells if cell]
+        if len(filled_cells) > 1:
+            cause = f"It has several cells. Add a header row that names the “{column}” column."
+            raise CsvError(cause, row_number=row_number)
+        if filled_cells:
+            yield TableRow(row_number, {column: filled_cells[0]})
 
 
 def normalize_label(label: str) -> str:

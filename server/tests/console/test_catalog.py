@@ -127,6 +127,14 @@ async def test_refused_upload_imports_nothing(console, item_path):
     assert get_notice(response) == "1 code imported."
 
 
+async def test_list_without_a_header_is_imported_when_the_operator_says_so(console, item_path):
+    values = {"is_first_row_code": "true"}
+
+    response = await console.submit(f"{item_path}/codes", values, csv_file=b"0001\n0002")
+
+    assert get_notice(response) == "2 codes imported."
+
+
 async def test_upload_without_a_file_asks_for_one(console, item_path):
     assert get_error(await console.submit(f"{item_path}/codes"), "csv_file") == "Choose a file."
 

@@ -41,9 +41,9 @@ def test_parse_codes_accepts_spreadsheet_layouts(text):
         (b"code\nAAAA\nTotal", "Row 3: “Total” is a summary"),
         (b'code\nAAAA\n"BBBB\nCCCC', "Row 3: A quotation mark is misplaced"),
         (b"code,Code\nAAAA,BBBB", "Row 1: There is more than one “code” column."),
-        (b"AAAA\nBBBB", "The file has no header row with: code."),
-        (b"", "The file has no header row with: code."),
-        (b"code\n", "The file has no rows below its header."),
+        (b"20270114\n48213907", "The file has no header “code”. If it is one column of codes"),
+        (b"", "The file has no header “code”."),
+        (b"code\n", "The file has no codes."),
         (b"PK\x03\x04\x00\x00\xff\xfe", "The file isn't CSV text"),
     ],
 )
@@ -52,6 +52,28 @@ def test_parse_codes_names_the_row_and_cause(content, expected_message):
         parse_codes(content)
 
     assert error.value.message.startswith(expected_message)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        b"00123\r\nAB-45\r\n",
+        b'="00123",,\r\nAB-45,,\r\n,,\r\n',
+        b'"00123";\r\n"AB-45";\r\n',
+        "00123\t\t\r\nAB-45\t\t\r\n".encode("utf-16"),
+    ],
+)
+def test_parse_codes_reads_a_list_without_a_header(content):
+    assert parse_codes(content, is_first_row_code=True) == {"00123": 1, "AB-45": 2}
+
+
+def test_parse_codes_never_takes_a_known_header_for_a_code():
+    assert parse_codes(b"code\n00123", is_first_row_code=True) == {"00123": 2}
+
+
+def test_parse_codes_needs_a_header_for_several_columns():
+    with pytest.raises(CsvError, match=r"Row 1: It has several cells\. Add a header row"):
+        parse_codes(b"1001;00123\n1002;00124", is_first_row_code=True)
 
 
 @pytest.mark.parametrize("answer", ["B", "b", "2", "②", "red"])

@@ -96,7 +96,12 @@ async def replace_image(item_id: PathId, page: ConsolePage, form: ConsoleForm) -
 async def upload_codes(item_id: PathId, page: ConsolePage, form: ConsoleForm) -> Response:
     async with form.capture_errors():
         content = await form.get_file("csv_file").read()
-        code_count = await import_codes(page.session, content, item_id=item_id)
+        code_count = await import_codes(
+            page.session,
+            content,
+            item_id=item_id,
+            is_first_row_code=form.is_checked("is_first_row_code"),
+        )
         if form.is_checked("should_raise_stock"):
             await _raise_stock_to_code_count(page, item_id=item_id)
         notice = f"{format_count(code_count, 'code')} imported."
