@@ -3,7 +3,7 @@
 import asyncio
 import re
 import unicodedata
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -23,10 +23,15 @@ CODE_COLUMNS: Columns = {
     "code": ["codes", "coupon code", "partner code", "코드", "쿠폰 코드", "쿠폰 번호", "핀 번호"]
 }
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+# Excel keeps 15 digits of a number and replaces the rest with zeros.
+LONG_NUMBER_PATTERN = re.compile(r"[1-9]\d{14}(?P<excess_digits>\d+)")
+# Five intact codes of 16 random digits all end in zero once in 100,000 files.
+MIN_ROUNDED_CODE_COUNT = 5
 # Exporters write ="0012" to make Excel keep the leading zeros.
 TEXT_FORMULA_PATTERN = re.compile(r'^="(.*)"$')
 # These would pass as codes.
 SUMMARY_LABELS = {"total", "totals", "subtotal"}
+FORMAT_AS_TEXT_ADVICE = "Format the column as text and paste the original codes again."
 MISSING_HEADER_CAUSE = (
     "The file has no header “code”. If it is one column of codes with no title, "
     "tick “The first row is already a code” and choose it again. Otherwise add that header."
@@ -36,7 +41,9 @@ MISSING_HEADER_CAUSE = (
 def parse_codes(content: bytes, *, is_first_row_code: bool = False) -> dict[str, int]:
     """Return the row number of each code, in file order."""
     row_number_by_code: dict[str, int] = {}
-    for row in _read_rows(content, is_first_row_code=is_first_row_code):
+    rows = list(_read_rows(content, is_first_row_code=is_first_row_code))
+    _reject_rounded_numbers(rows)
+    for row in rows:
         code = _parse_code(row)
         if code in row_number_by_code:
             cause = f"“{code}” is a duplicate of row {row_number_by_code[code]}."
@@ -76,6 +83,21 @@ def _read_rows(content: bytes, *, is_first_row_code: bool) -> Iterator[TableRow]
         return read_single_column(content, "code")
 
 
+def _reject_rounded_numbers(rows: Iterable[TableRow]) -> None:
+    rounded_rows = []
+    for row in rows:
+        if match := LONG_NUMBER_PATTERN.fullmatch(row.cells["code"]):
+            if match["excess_digits"].strip("0"):
+                return
+            rounded_rows.append(row)
+    if len(rounded_rows) >= MIN_ROUNDED_CODE_COUNT:
+        raise CsvError(
+            "Every long code has only zeros after its 15th digit, so a spreadsheet dropped digits. "
+            f"{FORMAT_AS_TEXT_ADVICE}",
+            row_number=rounded_rows[0].number,
+        )
+
+
 def _parse_code(row: TableRow) -> str:
     code = TEXT_FORMULA_PATTERN.sub(r"\1", unicodedata.normalize("NFKC", row.cells["code"]))
     if not code:
@@ -83,7 +105,7 @@ def _parse_code(row: TableRow) -> str:
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(code):
         raise CsvError(
             f"A spreadsheet turned the code into the number {code} and dropped digits. "
-            "Format the column as text and paste the original codes again.",
+            f"{FORMAT_AS_TEXT_ADVICE}",
             row_number=row.number,
         )
     if normalize_label(code) in SUMMARY_LABELS:

@@ -25,6 +25,7 @@ def test_parse_codes_reads_each_encoding_and_delimiter(encoding, delimiter):
         "code\r0012\r",
         'code\n="0012"',
         "code\n００１２",
+        'code,,\r\n"=""0012""",,\r\n,,\r\n',
     ],
 )
 def test_parse_codes_accepts_spreadsheet_layouts(text):
@@ -74,6 +75,19 @@ def test_parse_codes_never_takes_a_known_header_for_a_code():
 def test_parse_codes_needs_a_header_for_several_columns():
     with pytest.raises(CsvError, match=r"Row 1: It has several cells\. Add a header row"):
         parse_codes(b"1001;00123\n1002;00124", is_first_row_code=True)
+
+
+def test_parse_codes_refuses_numbers_rounded_to_15_digits():
+    codes = [f"88012345678901{index}0" for index in range(5)]
+
+    with pytest.raises(CsvError, match="Row 2: Every long code has only zeros after its 15th"):
+        parse_codes("\n".join(["code", *codes]).encode())
+
+
+def test_parse_codes_accepts_long_numbers_when_one_has_a_16th_digit():
+    codes = [*(f"88012345678901{index}0" for index in range(5)), "8801234567890157"]
+
+    assert list(parse_codes("\n".join(["code", *codes]).encode())) == codes
 
 
 @pytest.mark.parametrize("answer", ["B", "b", "2", "②", "red"])
