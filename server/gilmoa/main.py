@@ -11,7 +11,7 @@ from gilmoa.body_limit import BodyLimitMiddleware
 from gilmoa.community.schemas import MAX_POST_REQUEST_MB
 from gilmoa.config import Settings
 from gilmoa.console.app import create_console_app
-from gilmoa.console.forms import MAX_UPLOAD_MB
+from gilmoa.console.forms import MAX_UPLOAD_REQUEST_MB
 from gilmoa.console.security import CONSOLE_PATH
 from gilmoa.context import Dependencies, create_context
 from gilmoa.error_handlers import ErrorBody, add_error_handlers
@@ -26,8 +26,8 @@ KEEP_ALIVE_TIMEOUT_S = 75
 MAX_SOCKET_MESSAGE_BYTES = 4096
 UPLOAD_LIMITS_MB = {
     "/posts": MAX_POST_REQUEST_MB,
-    f"{CONSOLE_PATH}/catalog*": MAX_UPLOAD_MB,
-    f"{CONSOLE_PATH}/quizzes*": MAX_UPLOAD_MB,
+    f"{CONSOLE_PATH}/catalog*": MAX_UPLOAD_REQUEST_MB,
+    f"{CONSOLE_PATH}/quizzes*": MAX_UPLOAD_REQUEST_MB,
 }
 
 

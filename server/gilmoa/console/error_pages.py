@@ -11,12 +11,16 @@ from gilmoa.console.errors import (
     RepeatedSubmissionError,
     SignInRequiredError,
 )
+from gilmoa.console.forms import MAX_FILE_MB
 from gilmoa.console.rendering import create_redirect, render_template
-from gilmoa.errors import DomainError, InternalError, NotFoundError
+from gilmoa.errors import BodyTooLargeError, DomainError, InternalError, NotFoundError
 
 EXPIRED_FORM_MESSAGE = (
     "This form has expired, so nothing was changed. Go back, reload the page and send it again. "
     "The console needs cookies and an HTTPS address."
+)
+BODY_TOO_LARGE_MESSAGE = (
+    f"Nothing was changed. A file can be up to {MAX_FILE_MB} MB. Go back and choose a smaller one."
 )
 
 
@@ -41,6 +45,10 @@ def add_error_pages(app: FastAPI) -> None:
     @app.exception_handler(InvalidCsrfTokenError)
     async def show_expired_form(_request: Request, _error: Exception) -> Response:
         return render_error_page(HTTPStatus.FORBIDDEN, EXPIRED_FORM_MESSAGE)
+
+    @app.exception_handler(BodyTooLargeError)
+    async def show_file_limit(_request: Request, error: BodyTooLargeError) -> Response:
+        return render_error_page(error.status_code, BODY_TOO_LARGE_MESSAGE)
 
     @app.exception_handler(DomainError)
     async def show_domain_error(_request: Request, error: DomainError) -> Response:

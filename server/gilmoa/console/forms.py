@@ -14,6 +14,7 @@ from pydantic import ValidationError
 from sqlalchemy.dialects.postgresql import insert
 from starlette.datastructures import UploadFile
 
+from gilmoa.body_limit import BYTES_PER_MB
 from gilmoa.console.errors import FieldError, RepeatedSubmissionError
 from gilmoa.console.models import FormSubmission
 from gilmoa.console.pages import ConsolePage, PageContext
@@ -22,7 +23,10 @@ from gilmoa.console.security import verify_csrf_token
 from gilmoa.console.validation import describe_validation_error
 from gilmoa.errors import DomainError
 
-MAX_UPLOAD_MB = 10
+MAX_FILE_MB = 10
+# Above MAX_FILE_MB, so that most oversized files are refused beside their input, with the other
+# inputs kept. A larger request is not read and gets an error page.
+MAX_UPLOAD_REQUEST_MB = 40
 GROUPED_NUMBER_PATTERN = re.compile(r"[+-]?\d{1,3}(,\d{3})+")
 
 
@@ -49,7 +53,10 @@ class PostedForm:
     def get_file(self, name: str) -> UploadFile:
         if name not in self.files:
             raise FieldError(name, "Choose a file.")
-        return self.files[name]
+        file = self.files[name]
+        if (file.size or 0) > MAX_FILE_MB * BYTES_PER_MB:
+            raise FieldError(name, f"The file is over the limit of {MAX_FILE_MB} MB.")
+        return file
 
     @asynccontextmanager
     async def capture_errors(

@@ -147,7 +147,13 @@ async def test_upload_over_the_default_body_limit_is_accepted(console, item_path
     assert get_notice(response) == "2,000 codes imported."
 
 
-async def test_upload_over_10_mb_is_refused(console, item_path):
+async def test_upload_over_10_mb_is_refused_beside_its_field(console, item_path):
     response = await console.submit(f"{item_path}/codes", csv_file=b"x" * (10 * 1024 * 1024 + 1))
 
-    assert (response.status_code, "over the limit of 10 MB" in response.text) == (413, True)
+    assert get_error(response, "csv_file") == "The file is over the limit of 10 MB."
+
+
+async def test_request_over_40_mb_gets_a_page_with_the_file_limit(console, item_path):
+    response = await console.submit(f"{item_path}/codes", csv_file=b"x" * (40 * 1024 * 1024))
+
+    assert (response.status_code, "A file can be up to 10 MB." in response.text) == (413, True)
