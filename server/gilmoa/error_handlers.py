@@ -19,6 +19,7 @@ from gilmoa.errors import (
     ServiceUnavailableError,
 )
 from gilmoa.localization import LocalizedText, get_request_language
+from gilmoa.request_log import get_request_id_headers
 from gilmoa.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -81,4 +82,6 @@ def add_error_handlers(app: FastAPI) -> None:
     # Starlette raises the error again after this response, and uvicorn logs it.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return render_domain_error(request, InternalError())
+        response = render_domain_error(request, InternalError())
+        response.headers.update(get_request_id_headers())
+        return response

@@ -8,7 +8,7 @@ from uuid import uuid4
 
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.contextvars import bind_contextvars
+from structlog.contextvars import bind_contextvars, get_contextvars
 
 logger = logging.getLogger(__name__)
 
@@ -20,6 +20,11 @@ def get_request_id(scope: Scope) -> str:
     """Reuse the id that a proxy assigned, so that its log and ours can be joined."""
     forwarded_id = Headers(scope=scope).get(REQUEST_ID_HEADER, "")
     return forwarded_id if REQUEST_ID_PATTERN.fullmatch(forwarded_id) else uuid4().hex
+
+
+def get_request_id_headers() -> dict[str, str]:
+    """For the response to an unexpected error, which Starlette sends outside all middleware."""
+    return {REQUEST_ID_HEADER: get_contextvars().get("request_id", "")}
 
 
 def get_route_template(scope: Scope) -> str | None:

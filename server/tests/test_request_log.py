@@ -3,6 +3,7 @@ import logging
 from uuid import uuid4
 
 import pytest
+from httpx2 import ASGITransport, AsyncClient
 
 from gilmoa.log_format import create_json_formatter
 
@@ -30,6 +31,15 @@ async def test_console_route_is_logged_with_its_prefix(client, log):
 
 async def test_request_id_of_a_proxy_is_kept(client):
     response = await client.get("/health", headers={"X-Request-ID": "edge-12345678"})
+
+    assert response.headers["X-Request-ID"] == "edge-12345678"
+
+
+async def test_response_to_an_unexpected_error_has_the_request_id(app):
+    app.get("/failure")(lambda: 1 / 0)
+    client = AsyncClient(transport=ASGITransport(app, raise_app_exceptions=False))
+
+    response = await client.get("http://test/failure", headers={"X-Request-ID": "edge-12345678"})
 
     assert response.headers["X-Request-ID"] == "edge-12345678"
 
