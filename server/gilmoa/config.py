@@ -1,9 +1,10 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -23,12 +24,20 @@ class Settings(DatabaseSettings):
     phone_hash_secret: Secret
     media_directory: Path
     host: str = "127.0.0.1"
-    port: int = 8000
+    port: int = Field(default=8000, ge=0, le=65535)
     # Comma-separated addresses or networks whose X-Forwarded-For and -Proto are believed.
     trusted_proxies: str = ""
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     # Mobile carriers put many subscribers behind one address.
     sms_hourly_limit_per_address: int = Field(default=60, ge=1)
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def validate_trusted_proxies(cls, value: str) -> str:
+        """uvicorn ignores a malformed entry, which would put all users under one rate limit."""
+        for entry in value.split(",") if value else []:
+            ip_network(entry.strip())
+        return value
 
 
 class SmtpSettings(BaseSettings):
