@@ -3,6 +3,7 @@ import pytest
 from dev.app import DevSettings
 from gilmoa.config import DatabaseSettings, load_settings
 from gilmoa.database import require_database
+from gilmoa.production import require_media_directory
 
 
 def test_missing_setting_exits_with_its_variable_name(monkeypatch):
@@ -29,3 +30,10 @@ def test_trusted_proxies_accepts_addresses_and_networks(monkeypatch):
 def test_unreachable_database_exits_with_one_line(tmp_path):
     with pytest.raises(SystemExit, match=r"^Cannot connect to PostgreSQL at DATABASE_URL: .*\Z"):
         require_database(f"postgresql:///gilmoa?host={tmp_path}")
+
+
+def test_unwritable_media_directory_exits_with_its_variable_name(tmp_path):
+    (tmp_path / "file").touch()
+
+    with pytest.raises(SystemExit, match=r"^Cannot write to MEDIA_DIRECTORY: Not a directory$"):
+        require_media_directory(tmp_path / "file" / "media")
