@@ -16,7 +16,7 @@ from gilmoa.console import operators
 from gilmoa.console.errors import FieldError
 from gilmoa.database import create_engine, create_session_factory, require_database
 from gilmoa.main import create_api
-from gilmoa.migration import migrate_database
+from gilmoa.migration import migrate_database, require_migrated_database
 from gilmoa.transit.errors import TransitFileError
 from gilmoa.transit.files import read_transit_file
 from gilmoa.transit.layers import TransitLevel
@@ -28,6 +28,7 @@ cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 def load_database_settings() -> DatabaseSettings:
     settings = load_settings(DatabaseSettings)
     require_database(settings.database_url)
+    require_migrated_database(settings.database_url)
     return settings
 
 
@@ -44,7 +45,10 @@ async def begin_transaction(settings: DatabaseSettings) -> AsyncIterator[AsyncSe
 @cli.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database at DATABASE_URL to the current schema."""
-    migrate_database(load_database_settings().database_url)
+    settings = load_settings(DatabaseSettings)
+    require_database(settings.database_url)
+    migrate_database(settings.database_url)
+    typer.echo("The database is up to date.")
 
 
 @cli.command()

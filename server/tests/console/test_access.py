@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import func, select
 from typer.testing import CliRunner
 
+from dev.databases import MAINTENANCE_DATABASE, replace_database_name
 from gilmoa.cli import cli
 from gilmoa.console.app import PROTECTED_ROUTERS
 from gilmoa.console.jobs import delete_expired_console_records
@@ -33,13 +34,13 @@ async def fail_sign_in(visitor, *, attempt_count, username="mina"):
 
 @pytest.fixture
 def run_command(database_url):
-    async def invoke_cli(*arguments, password=""):
+    async def invoke_cli(*arguments, password="", url=database_url):
         return await asyncio.to_thread(
             CliRunner().invoke,
             cli,
             arguments,
             input=f"{password}\n{password}\n",
-            env={"DATABASE_URL": database_url},
+            env={"DATABASE_URL": url},
         )
 
     return invoke_cli
@@ -178,3 +179,11 @@ async def test_command_ends_the_operators_sessions(console, run_command, command
     await run_command(command, "joon", password="a long new password")
 
     assert get_heading(await console.get("/")) == "Sign in"
+
+
+async def test_command_before_the_migrations_names_the_migrate_command(database_url, run_command):
+    url = replace_database_name(database_url, MAINTENANCE_DATABASE)
+
+    result = await run_command("delete-operator", "mina", url=url)
+
+    assert "Run: python -m gilmoa.cli migrate" in result.output
