@@ -4,6 +4,7 @@ import asyncio
 import re
 import unicodedata
 from collections.abc import Iterable, Iterator
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,6 +23,8 @@ from gilmoa.rewards.partner_codes import add_partner_codes
 CODE_COLUMNS: Columns = {
     "code": ["codes", "coupon code", "partner code", "코드", "쿠폰 코드", "쿠폰 번호", "핀 번호"]
 }
+# Bounds an import to seconds, well within the timeout of a proxy.
+MAX_CODE_COUNT = 100_000
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 # Excel keeps 15 digits of a number and replaces the rest with zeros.
 LONG_NUMBER_PATTERN = re.compile(r"[1-9]\d{14}(?P<excess_digits>\d+)")
@@ -41,7 +44,12 @@ MISSING_HEADER_CAUSE = (
 def parse_codes(content: bytes, *, is_first_row_code: bool = False) -> dict[str, int]:
     """Return the row number of each code, in file order."""
     row_number_by_code: dict[str, int] = {}
-    rows = list(_read_rows(content, is_first_row_code=is_first_row_code))
+    rows = list(
+        islice(_read_rows(content, is_first_row_code=is_first_row_code), MAX_CODE_COUNT + 1)
+    )
+    if len(rows) > MAX_CODE_COUNT:
+        cause = f"A file can have {MAX_CODE_COUNT:,} codes. Move the rest to another file."
+        raise CsvError(cause, row_number=rows[-1].number)
     _reject_rounded_numbers(rows)
     for row in rows:
         code = _parse_code(row)

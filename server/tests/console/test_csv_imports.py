@@ -77,6 +77,13 @@ def test_parse_codes_needs_a_header_for_several_columns():
         parse_codes(b"1001;00123\n1002;00124", is_first_row_code=True)
 
 
+def test_parse_codes_refuses_more_than_100_000_codes():
+    content = b"code\n" + b"".join(b"%06d\n" % number for number in range(100_001))
+
+    with pytest.raises(CsvError, match="Row 100002: A file can have 100,000 codes"):
+        parse_codes(content)
+
+
 def test_parse_codes_refuses_numbers_rounded_to_15_digits():
     codes = [f"88012345678901{index}0" for index in range(5)]
 

@@ -38,7 +38,7 @@
   <div class="stack">
     {% call fields.post(path ~ '/codes', class='card stack', has_file=true) %}
     <h2>Partner codes</h2>
-    {{ fields.csv_file('Codes (CSV)', 'One per row under the header “code”, up to 10 MB. Format the column as text, so long codes and leading zeros survive.') }}
+    {{ fields.csv_file('Codes (CSV)', 'One per row under the header “code”, up to 100,000 codes and 10 MB. Format the column as text, so long codes and leading zeros survive.') }}
     {{ fields.checkbox('is_first_row_code', 'The first row is already a code', 'For a plain list with no header or title.') }}
     {{ fields.checkbox('should_raise_stock', 'Raise the stock to match the codes') }}
     <div class="actions"><button>Import codes</button><a href="{{ root }}/catalog/template.csv">Download the template</a></div>
