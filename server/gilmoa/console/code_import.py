@@ -30,8 +30,6 @@ SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 LONG_NUMBER_PATTERN = re.compile(r"[1-9]\d{14}(?P<excess_digits>\d+)")
 # Five intact codes of 16 random digits all end in zero once in 100,000 files.
 MIN_ROUNDED_CODE_COUNT = 5
-# Exporters write ="0012" to make Excel keep the leading zeros.
-TEXT_FORMULA_PATTERN = re.compile(r'^="(.*)"$')
 # These would pass as codes.
 SUMMARY_LABELS = {"total", "totals", "subtotal"}
 FORMAT_AS_TEXT_ADVICE = "Format the column as text and paste the original codes again."
@@ -92,6 +90,7 @@ def _read_rows(content: bytes, *, is_first_row_code: bool) -> Iterator[TableRow]
 
 
 def _reject_rounded_numbers(rows: Iterable[TableRow]) -> None:
+    """A code written as ="…" was never a number, so it is exempt."""
     rounded_rows = []
     for row in rows:
         if match := LONG_NUMBER_PATTERN.fullmatch(row.cells["code"]):
@@ -107,7 +106,7 @@ def _reject_rounded_numbers(rows: Iterable[TableRow]) -> None:
 
 
 def _parse_code(row: TableRow) -> str:
-    code = TEXT_FORMULA_PATTERN.sub(r"\1", unicodedata.normalize("NFKC", row.cells["code"]))
+    code = unicodedata.normalize("NFKC", row.get_text("code"))
     if not code:
         raise CsvError("The code is empty.", row_number=row.number)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(code):

@@ -15,6 +15,8 @@ from gilmoa.console.errors import CsvError, MissingHeaderError
 ENCODINGS = ["utf_8", "utf_16", "cp949"]
 DELIMITERS = ",;\t"
 HEADER_SEARCH_ROW_COUNT = 20
+# Exporters write ="0012" to make Excel keep the leading zeros.
+TEXT_FORMULA_PATTERN = re.compile(r'^="(.*)"$')
 
 # Maps a column's name to the other headers that are accepted for it.
 Columns = Mapping[str, Collection[str]]
@@ -25,6 +27,10 @@ class TableRow:
     # As a spreadsheet numbers it, from 1 and counting blank rows.
     number: int
     cells: dict[str, str]
+
+    def get_text(self, column: str) -> str:
+        """Return the cell as a spreadsheet shows it."""
+        return TEXT_FORMULA_PATTERN.sub(r"\1", self.cells[column])
 
 
 def read_table(content: bytes, columns: Columns) -> Iterator[TableRow]:

@@ -44,7 +44,7 @@ def _parse_question(row: TableRow) -> QuestionDraft:
         if not cell:
             raise CsvError(f"“{column}” is empty.", row_number=row.number)
     # The editor's inputs hold one line each.
-    text, *options = (" ".join(row.cells[column].split()) for column in COLUMN_BY_FIELD.values())
+    text, *options = (" ".join(row.get_text(column).split()) for column in COLUMN_BY_FIELD.values())
     try:
         return QuestionDraft(text=text, options=options, answer=_parse_answer(row, options))
     except ValidationError as error:
@@ -54,11 +54,12 @@ def _parse_question(row: TableRow) -> QuestionDraft:
 
 def _parse_answer(row: TableRow, options: list[str]) -> int:
     """Return the index of the only option that the cell names by letter, number or text."""
-    answer = row.cells["answer"]
+    answer = row.get_text("answer")
     indexes = [
         index
         for index, option in enumerate(options)
-        if _fold_text(answer) in (OPTION_LETTERS[index], str(index + 1), _fold_text(option))
+        if _fold_text(answer)
+        in (OPTION_LETTERS[index], f"{index + 1}", f"{index + 1}번", _fold_text(option))
     ]
     if not indexes:
         cause = f"The answer “{answer}” isn't A to D, 1 to 4 or the text of an option."

@@ -97,7 +97,7 @@ def test_parse_codes_accepts_long_numbers_when_one_has_a_16th_digit():
     assert list(parse_codes("\n".join(["code", *codes]).encode())) == codes
 
 
-@pytest.mark.parametrize("answer", ["B", "b", "2", "②", "red"])
+@pytest.mark.parametrize("answer", ["B", "b", "2", "②", "2번", "red"])
 def test_parse_questions_reads_each_form_of_answer(answer):
     content = build_question_csv(f"Which light means stop?,Green,Red,Blue,White,{answer}")
 
@@ -109,6 +109,14 @@ def test_parse_questions_reads_korean_excel():
     content = "\r\n".join(["문제,보기1,보기2,보기3,보기4,정답", *rows]).encode("cp949")
 
     assert parse_questions(content)[0].options == ["초록", "빨강", "파랑", "흰색"]
+
+
+def test_parse_questions_reads_an_option_written_as_a_text_formula():
+    content = build_question_csv('Area code of Seoul?,="02",="031",="032",="051",="02"')
+
+    question = parse_questions(content)[0]
+
+    assert (question.options, question.answer) == (["02", "031", "032", "051"], 0)
 
 
 def test_parse_questions_joins_the_lines_of_a_cell():
