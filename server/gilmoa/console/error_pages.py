@@ -1,9 +1,12 @@
 """Renders the console's errors as pages and redirects, where the API would send JSON."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from gilmoa.console.errors import (
@@ -13,7 +16,15 @@ from gilmoa.console.errors import (
 )
 from gilmoa.console.forms import MAX_FILE_MB
 from gilmoa.console.rendering import create_redirect, render_template
-from gilmoa.errors import BodyTooLargeError, DomainError, InternalError, NotFoundError
+from gilmoa.errors import (
+    BodyTooLargeError,
+    DomainError,
+    InternalError,
+    NotFoundError,
+    ServiceUnavailableError,
+)
+
+logger = logging.getLogger(__name__)
 
 EXPIRED_FORM_MESSAGE = (
     "This form has expired, so nothing was changed. Go back, reload the page and send it again. "
@@ -62,6 +73,12 @@ def add_error_pages(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def show_http_error(_request: Request, error: HTTPException) -> Response:
         return render_error_page(error.status_code, "Check the address, or start again.")
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def show_database_error(_request: Request, error: Exception) -> Response:
+        logger.error("Database unavailable", exc_info=error)
+        return render_domain_error_page(ServiceUnavailableError())
 
     @app.exception_handler(Exception)
     async def show_unexpected_error(_request: Request, _error: Exception) -> Response:
