@@ -39,6 +39,21 @@ test('sign-in, lists and errors', async ({ operator }) => {
   }
 });
 
+test('pages in a narrow window', async ({ operator }) => {
+  await operator.page.setViewportSize({ width: 390, height: 844 });
+  await operator.signIn();
+  await capturePage(operator, 'narrow-overview');
+  for (const path of ['catalog', 'moderation', 'events/new']) {
+    await operator.open(`/${path}`);
+    await capturePage(operator, `narrow-${path.replaceAll('/', '-')}`);
+  }
+  await operator.open('/catalog');
+  await operator.followLink('Iced americano');
+  await operator.chooseCsv(['0012345678', '0012345679']);
+  await operator.pressButton('Import codes');
+  await capturePage(operator, 'narrow-item');
+});
+
 test('editors and their refusals', async ({ operator, api }) => {
   await operator.signIn();
   await operator.open('/quizzes/new?date=2027-01-15');
