@@ -12,6 +12,7 @@ import charset_normalizer
 
 from gilmoa.console.errors import CsvError, MissingHeaderError
 
+# In order of preference.
 ENCODINGS = ["utf_8", "utf_16", "cp949"]
 DELIMITERS = ",;\t"
 HEADER_SEARCH_ROW_COUNT = 20
@@ -92,9 +93,11 @@ def normalize_label(label: str) -> str:
 
 def _decode_content(content: bytes) -> str:
     # Random codes look like noise to the library, so its noise threshold is disabled.
-    match = charset_normalizer.from_bytes(
+    matches = charset_normalizer.from_bytes(
         content, cp_isolation=ENCODINGS, threshold=float("inf"), preemptive_behaviour=False
-    ).best()
+    )
+    # Its own ranking can read the accented letters of UTF-8 as Hangul in CP949.
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise CsvError("The file isn't CSV text in UTF-8, UTF-16 or CP949. Save it as “CSV UTF-8”.")
     return str(match)

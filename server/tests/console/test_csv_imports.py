@@ -1,6 +1,7 @@
 import pytest
 
 from gilmoa.console.code_import import parse_codes
+from gilmoa.console.csv_table import read_table
 from gilmoa.console.errors import CsvError
 from gilmoa.console.question_import import parse_questions
 from tests.console.factories import build_question_csv
@@ -117,6 +118,16 @@ def test_parse_questions_reads_an_option_written_as_a_text_formula():
     question = parse_questions(content)[0]
 
     assert (question.options, question.answer) == (["02", "031", "032", "051"], 0)
+
+
+@pytest.mark.parametrize(
+    ("encoding", "text"),
+    [("utf-8", "Voë Nüsä-Vaçbögâ"), ("utf-8", "90°"), ("cp949", "서울"), ("cp949", "똠")],
+)
+def test_read_table_keeps_the_only_non_ascii_text_of_a_file(encoding, text):
+    content = f"name\n00123\n{text}\n880123456789\n".encode(encoding)
+
+    assert list(read_table(content, {"name": []}))[1].cells == {"name": text}
 
 
 def test_parse_questions_joins_the_lines_of_a_cell():
