@@ -125,9 +125,9 @@ def test_parse_questions_reads_an_option_written_as_a_text_formula():
     [("utf-8", "Voë Nüsä-Vaçbögâ"), ("utf-8", "90°"), ("cp949", "서울"), ("cp949", "똠")],
 )
 def test_read_table_keeps_the_only_non_ascii_text_of_a_file(encoding, text):
-    content = f"name\n00123\n{text}\n880123456789\n".encode(encoding)
+    content = f"a\n00123\n{text}\n880123456789\n".encode(encoding)
 
-    assert list(read_table(content, {"name": []}))[1].cells == {"name": text}
+    assert list(read_table(content, {"a": []}))[1].cells == {"a": text}
 
 
 def test_parse_questions_joins_the_lines_of_a_cell():
