@@ -67,6 +67,12 @@ async def test_broken_link_shows_a_page(console, path):
     assert (response.status_code, "<h1>Not found</h1>" in response.text) == (404, True)
 
 
+async def test_overview_calls_an_item_without_stock_sold_out(console, context):
+    await insert_item(context, title="Doughnut", stock=0)
+
+    assert "<strong>Doughnut is sold out</strong>" in (await console.get("/")).text
+
+
 async def test_overview_lists_what_needs_attention(console, context, create_account, post):
     account = await create_account(points=3000)
     await (await insert_item(context)).redeem(account)

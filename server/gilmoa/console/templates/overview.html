@@ -24,7 +24,7 @@
 {{ task('tickets', 'caution', overview.open_ticket_count | quantity('open ticket'), 'Users are waiting for a reply.', '/tickets', 'Reply') }}
 {% endif %}
 {% for supply in overview.supplies if supply.is_low_on_codes and not supply.pending_count %}
-{{ task('catalog', 'caution', supply.item.title ~ ' is low on codes', supply.free_code_count | quantity('free code') ~ ' for a stock of ' ~ supply.item.stock | number ~ '.', '/catalog/' ~ supply.item.id, 'Upload codes') }}
+{{ task('catalog', 'caution', supply.item.title ~ (' is low on codes' if supply.item.stock else ' is sold out'), supply.free_code_count | quantity('free code') ~ ' for a stock of ' ~ supply.item.stock | number ~ '.', '/catalog/' ~ supply.item.id, 'Upload codes') }}
 {% endfor %}
 {% if not overview.has_transit_network %}
 {{ task('traffic', 'caution', 'No transit network', 'Bus and subway rides are logged as car trips. On the server, run: python -m gilmoa.cli import-transit PATH') }}
