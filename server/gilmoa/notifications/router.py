@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from gilmoa.auth.dependencies import CurrentUser
 from gilmoa.dependencies import Now, PathId, RequestLanguage, Transaction
-from gilmoa.notifications import inbox, preferences
+from gilmoa.notifications import alerts, inbox, preferences
 from gilmoa.notifications.schemas import (
     AlertList,
     NotificationPreferences,
@@ -27,7 +27,7 @@ async def list_notifications(
 async def list_alerts(
     user: CurrentUser, session: Transaction, language: RequestLanguage, now: Now
 ) -> AlertList:
-    return await inbox.list_alerts(session, user=user, language=language, now=now)
+    return await alerts.list_alerts(session, user=user, language=language, now=now)
 
 
 @router.get("/unread-count")

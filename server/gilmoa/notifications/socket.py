@@ -1,44 +1,34 @@
 """Sends the alert list to a socket when it connects and after every new notification."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI, WebSocket
 
-from gilmoa.auth.sessions import authenticate_session
 from gilmoa.auth.sockets import SocketClient, serve_authenticated_socket
 from gilmoa.context import AppContext
-from gilmoa.notifications.inbox import list_alerts
+from gilmoa.notifications.alert_loader import AlertLoader
+from gilmoa.notifications.alerts import build_alert_list
 from gilmoa.notifications.listener import NotificationListener
-
-# An announcement wakes every socket at once; the rest of the pool stays free for requests.
-MAX_CONCURRENT_QUERIES = 4
 
 
 class AlertSender:
     def __init__(self, context: AppContext) -> None:
-        self._context = context
         self._listener = NotificationListener(context.settings.database_url)
-        self._query_semaphore = asyncio.Semaphore(MAX_CONCURRENT_QUERIES)
+        self._loader = AlertLoader(context)
 
     async def send_alerts(self, websocket: WebSocket, client: SocketClient) -> None:
         with self._listener.subscribe(str(client.user_id)) as inbox_changed:
             while True:
-                await websocket.send_text(await self._load_alerts_json(client))
+                alerts = await self._loader.load_alerts(client.session_id)
+                alert_list = build_alert_list(alerts, client.language)
+                await websocket.send_text(alert_list.model_dump_json(by_alias=True))
                 await inbox_changed.wait()
                 inbox_changed.clear()
 
     async def close(self) -> None:
         await self._listener.close()
-
-    async def _load_alerts_json(self, client: SocketClient) -> str:
-        async with self._query_semaphore, self._context.session_factory.begin() as session:
-            now = self._context.dependencies.clock.now()
-            # Repeated for each message, so that a revoked session receives nothing more.
-            user = await authenticate_session(session, session_id=client.session_id, now=now)
-            alerts = await list_alerts(session, user=user, language=client.language, now=now)
-        return alerts.model_dump_json(by_alias=True)
+        await self._loader.close()
 
 
 @asynccontextmanager
