@@ -21,10 +21,7 @@ async function startHeadless(permissions = GRANTED_PERMISSIONS) {
     server,
     runtime,
     listShownIds: () => services.notificationCenter.getShownMessages().map(({ id }) => id),
-    async finishUpload() {
-      uploads.emit();
-      await jest.advanceTimersByTimeAsync(0);
-    },
+    finishUpload: () => uploads.emitAsync(),
   };
 }
 

@@ -25,13 +25,13 @@ export function startMessageDelivery(runtime: Runtime): void {
     });
   }
 
-  function showMessage(message: PushMessage): void {
+  async function showMessage(message: PushMessage): Promise<void> {
     const shownIds = store.get(shownMessageIdsAtom);
     if (shownIds.includes(message.id)) return;
     store.set(shownMessageIdsAtom, [...shownIds, message.id].slice(-MAX_SHOWN_ID_COUNT));
     const channelName = LOCALES[store.get(languageAtom)].notifications.kinds[message.kind];
-    notificationCenter.show(message, channelName).catch(console.error);
     queueRefresh();
+    await notificationCenter.show(message, channelName).catch(console.error);
   }
 
   async function showMissedMessages(): Promise<void> {
@@ -39,14 +39,14 @@ export function startMessageDelivery(runtime: Runtime): void {
     if ((await permissions.getSnapshot()).notifications.status !== 'granted') return;
     const sessionState = session.getState();
     const messages = await fetchAlerts(api);
-    if (session.getState() === sessionState) messages.forEach(showMessage);
+    if (session.getState() === sessionState) await Promise.all(messages.map(showMessage));
   }
 
-  pushChannel.onMessage(showMessage);
-  tracker.subscribeToUploads(() => {
+  pushChannel.onMessage((message) => void showMessage(message));
+  tracker.subscribeToUploads(() =>
     showMissedMessages().catch((error: unknown) => {
       // After a failed request, the next upload or foreground delivers the same messages.
       if (!(error instanceof NetworkError || error instanceof ApiError)) console.error(error);
-    });
-  });
+    }),
+  );
 }

@@ -51,7 +51,9 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     trackBuffer,
     uploadTrip: dependencies.uploadTrip,
     getUserId: () => getSettings().userId,
-    onUploaded: uploadEmitter.emit,
+    onUploaded: (tripId) => {
+      uploadListenerRun = uploadEmitter.emitAsync(tripId);
+    },
     onTripsChanged: publishPendingTrips,
   });
 
@@ -60,6 +62,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
   let storedState: RecorderState | null = null;
   /** These take effect at once, also while the buffer cannot store them. */
   const requestedSettings: Partial<RecorderSettings> = {};
+  let uploadListenerRun: Promise<unknown> = Promise.resolve();
   let uploadRetry = { dueMs: 0, delayMs: MIN_UPLOAD_RETRY_DELAY_MS };
 
   function getSettings(): RecorderSettings {
@@ -150,6 +153,8 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     await runExclusively(() => Promise.resolve());
     if (!connectivity.isOnline()) return;
     await uploadQueue.drain().catch(() => publish({ hasStorageFailure: true }));
+    // The system can suspend the app as soon as a background handler resolves.
+    await uploadListenerRun;
   }
 
   async function uploadIfDue(): Promise<void> {

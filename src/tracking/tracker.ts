@@ -31,8 +31,11 @@ export interface TrackerSnapshot {
 export interface Tracker {
   getSnapshot(): TrackerSnapshot;
   subscribe(listener: () => void): Unsubscribe;
-  /** Fires once the server has scored or rejected a trip, before it leaves `pendingTrips`. */
-  subscribeToUploads(listener: (tripId: string) => void): Unsubscribe;
+  /**
+   * Fires once the server has scored or rejected a trip, before it leaves `pendingTrips`. A
+   * background handler waits for a promise that `listener` returns, which must not reject.
+   */
+  subscribeToUploads(listener: (tripId: string) => unknown): Unsubscribe;
   /** Null stops tracking. Buffered trips stay with the user who recorded them. */
   setUserId(userId: string | null): Promise<void>;
   /** Pausing ends the trip in progress. The setting survives a restart. */

@@ -57,6 +57,20 @@ it('notifies subscribers of an uploaded trip', async () => {
   expect(listener.mock.calls).toEqual([tripIds]);
 });
 
+it('waits for an upload subscriber before the background handler resolves', async () => {
+  const phone = await createTestPhone();
+  let isSubscriberDone = false;
+  phone.tracker.subscribeToUploads(async () => {
+    await waitFor(() => expect(phone.getSnapshot().pendingTrips).toEqual([]));
+    await new Promise(setImmediate);
+    isSubscriberDone = true;
+  });
+
+  await phone.completeDrive();
+
+  expect(isSubscriberDone).toBe(true);
+});
+
 it('repeats the identical upload after a lost response and a restart', async () => {
   const { phone } = await createPhoneWithTrips(1);
   phone.uploadTrip.mockResolvedValueOnce({ status: 'unavailable' });
