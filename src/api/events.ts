@@ -3,6 +3,8 @@ import type { Page, Schemas } from './types';
 
 export type RewardEvent = Schemas['EventResponse'];
 
+export const EVENTS_KEY = ['events'];
+
 export function fetchEvents(api: ApiClient): Promise<Page<RewardEvent>> {
   return api.get('/events');
 }

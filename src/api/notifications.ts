@@ -4,6 +4,8 @@ import type { Page, Schemas } from './types';
 export type InboxMessage = Schemas['NotificationResponse'];
 export type NotificationPreferences = Schemas['NotificationPreferences'];
 
+export const INBOX_KEY = ['inbox'];
+
 export function fetchInbox(api: ApiClient, cursor?: string): Promise<Page<InboxMessage>> {
   return api.get('/notifications', { query: { cursor } });
 }

@@ -8,9 +8,9 @@ import { createRuntime } from './createRuntime';
 import { startMessageDelivery } from './startMessageDelivery';
 
 /** Starts the app without React, with one unread message on the server. */
-async function startHeadless(permissions = GRANTED_PERMISSIONS) {
+async function startHeadless({ permissions = GRANTED_PERMISSIONS, kind = 'invite' } = {}) {
   const server = createDefaultApiServer();
-  addNotificationRoutes(server, [buildMessage()]);
+  addNotificationRoutes(server, [buildMessage({ kind })]);
   const services = createFakeServices({ now: Date.now }, server.transport);
   await services.permissions.update(permissions);
   await services.tokenStore.write(TEST_CREDENTIALS);
@@ -53,7 +53,9 @@ it('does not repeat a message after a restart', async () => {
 });
 
 it('shows nothing without the notification permission', async () => {
-  const { finishUpload, listShownIds } = await startHeadless(FRESH_INSTALL_PERMISSIONS);
+  const { finishUpload, listShownIds } = await startHeadless({
+    permissions: FRESH_INSTALL_PERMISSIONS,
+  });
 
   await finishUpload();
 
@@ -79,4 +81,20 @@ it('dismisses shown messages at sign-out', async () => {
   await runtime.session.signOut();
 
   expect(listShownIds()).toEqual([]);
+});
+
+it.each([
+  ['invite', ['inbox', 'events', 'ledger']],
+  ['announcement', ['inbox', 'events']],
+  ['event', ['inbox', 'events']],
+])('after a message of the kind %s, invalidates %j', async (kind, expectedKeys) => {
+  const { runtime, finishUpload } = await startHeadless({ kind });
+  await runtime.restoration;
+  const keys = ['inbox', 'events', 'ledger'];
+  keys.forEach((key) => runtime.queryClient.setQueryData([key], {}));
+
+  await finishUpload();
+
+  const isInvalidated = (key) => runtime.queryClient.getQueryState([key]).isInvalidated;
+  expect(keys.filter(isInvalidated)).toEqual(expectedKeys);
 });

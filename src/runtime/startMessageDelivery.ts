@@ -1,5 +1,6 @@
 import { ApiError, NetworkError } from '../api/errors';
-import { fetchAlerts } from '../api/notifications';
+import { EVENTS_KEY } from '../api/events';
+import { fetchAlerts, INBOX_KEY } from '../api/notifications';
 import { LOCALES } from '../i18n';
 import type { PushMessage } from '../services/pushChannel';
 import { shownMessageIdsAtom } from '../state/notifications';
@@ -8,6 +9,7 @@ import type { Runtime } from './createRuntime';
 
 // Ten times the length of the server's alert list.
 const MAX_SHOWN_ID_COUNT = 200;
+const BROADCAST_KINDS: PushMessage['kind'][] = ['announcement', 'event'];
 
 /** Shows each message once. It runs without React, so it also works after a headless upload. */
 export function startMessageDelivery(runtime: Runtime): void {
@@ -15,7 +17,7 @@ export function startMessageDelivery(runtime: Runtime): void {
   const { notificationCenter, permissions, pushChannel } = runtime.services;
   let isRefreshQueued = false;
 
-  /** A message can mean new points, coupons or comments. A batch causes one refresh. */
+  /** A personal message can mean new points, coupons or comments. A batch causes one refresh. */
   function queueRefresh(): void {
     if (isRefreshQueued) return;
     isRefreshQueued = true;
@@ -25,12 +27,19 @@ export function startMessageDelivery(runtime: Runtime): void {
     });
   }
 
+  /** Every open app receives a broadcast at once, so it refetches only what that can change. */
+  function refreshAfterBroadcast(): void {
+    for (const queryKey of [INBOX_KEY, EVENTS_KEY])
+      void queryClient.invalidateQueries({ queryKey });
+  }
+
   async function showMessage(message: PushMessage): Promise<void> {
     const shownIds = store.get(shownMessageIdsAtom);
     if (shownIds.includes(message.id)) return;
     store.set(shownMessageIdsAtom, [...shownIds, message.id].slice(-MAX_SHOWN_ID_COUNT));
     const channelName = LOCALES[store.get(languageAtom)].notifications.kinds[message.kind];
-    queueRefresh();
+    if (BROADCAST_KINDS.includes(message.kind)) refreshAfterBroadcast();
+    else queueRefresh();
     await notificationCenter.show(message, channelName).catch(console.error);
   }
 

@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
 
+import { INBOX_KEY } from '../api/notifications';
 import { InboxRow } from '../components/notifications/InboxRow';
 import { EmptyState, IconButton, PagedList, Screen } from '../components/ui';
-import { INBOX_KEY, useInbox, useUnreadCount } from '../hooks/notifications/useInbox';
+import { useInbox, useUnreadCount } from '../hooks/notifications/useInbox';
 import { useMarkRead } from '../hooks/notifications/useMarkRead';
 import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
 import { useLocale } from '../hooks/useLocale';

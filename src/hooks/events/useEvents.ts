@@ -7,12 +7,16 @@ import {
 } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-import { claimEvent, fetchEvent, fetchEvents, type RewardEvent } from '../../api/events';
+import {
+  claimEvent,
+  EVENTS_KEY,
+  fetchEvent,
+  fetchEvents,
+  type RewardEvent,
+} from '../../api/events';
 import type { Page } from '../../api/types';
 import { listPagedItems, usePagedQuery, type PagedQuery } from '../usePagedQuery';
 import { useRuntime } from '../useRuntime';
-
-const EVENTS_KEY = ['events'];
 
 export function useEvents(): PagedQuery<Page<RewardEvent>> {
   const { api } = useRuntime();

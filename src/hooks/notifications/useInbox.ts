@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchInbox, fetchUnreadCount, type InboxMessage } from '../../api/notifications';
+import {
+  fetchInbox,
+  fetchUnreadCount,
+  INBOX_KEY,
+  type InboxMessage,
+} from '../../api/notifications';
 import type { Page } from '../../api/types';
 import { PERSISTED_QUERY } from '../../runtime/queryCache';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 import { useRuntime } from '../useRuntime';
-
-export const INBOX_KEY = ['inbox'];
 
 export function useInbox(): PagedQuery<Page<InboxMessage>> {
   const { api } = useRuntime();

@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { markAllMessagesRead, markMessageRead } from '../../api/notifications';
+import { INBOX_KEY, markAllMessagesRead, markMessageRead } from '../../api/notifications';
 import { useRuntime } from '../useRuntime';
-import { INBOX_KEY } from './useInbox';
 
 /** Marks the message with the given id as read, or every message if it is undefined. */
 export function useMarkRead(): UseMutationResult<void, Error, string | undefined> {
