@@ -98,3 +98,14 @@ it.each([
   const isInvalidated = (key) => runtime.queryClient.getQueryState([key]).isInvalidated;
   expect(keys.filter(isInvalidated)).toEqual(expectedKeys);
 });
+
+it.each([
+  ['event', '(Ad) A friend joined Gilmoa', 'Yuna used your code.\nTurn off: My > Notifications'],
+  ['announcement', 'A friend joined Gilmoa', 'Yuna used your code.'],
+])('labels only event news as advertising: %s', async (kind, title, body) => {
+  const { runtime, finishUpload } = await startHeadless({ kind });
+
+  await finishUpload();
+
+  expect(runtime.services.notificationCenter.getShownMessages()).toMatchObject([{ title, body }]);
+});

@@ -1,7 +1,7 @@
 import { ApiError, NetworkError } from '../api/errors';
 import { EVENTS_KEY } from '../api/events';
 import { fetchAlerts, INBOX_KEY } from '../api/notifications';
-import { LOCALES } from '../i18n';
+import { LOCALES, type Locale } from '../i18n';
 import type { PushMessage } from '../services/pushChannel';
 import { shownMessageIdsAtom } from '../state/notifications';
 import { languageAtom } from '../state/settings';
@@ -37,10 +37,11 @@ export function startMessageDelivery(runtime: Runtime): void {
     const shownIds = store.get(shownMessageIdsAtom);
     if (shownIds.includes(message.id)) return;
     store.set(shownMessageIdsAtom, [...shownIds, message.id].slice(-MAX_SHOWN_ID_COUNT));
-    const channelName = LOCALES[store.get(languageAtom)].notifications.kinds[message.kind];
     if (BROADCAST_KINDS.includes(message.kind)) refreshAfterBroadcast();
     else queueRefresh();
-    await notificationCenter.show(message, channelName).catch(console.error);
+    const strings = LOCALES[store.get(languageAtom)].notifications;
+    const alert = message.kind === 'event' ? labelAdvertising(message, strings) : message;
+    await notificationCenter.show(alert, strings.kinds[message.kind]).catch(console.error);
   }
 
   async function showMissedMessages(): Promise<void> {
@@ -58,4 +59,10 @@ export function startMessageDelivery(runtime: Runtime): void {
       if (!(error instanceof NetworkError || error instanceof ApiError)) console.error(error);
     }),
   );
+}
+
+/** Korea requires an advertising alert to start with a label and to say how to opt out. */
+function labelAdvertising(message: PushMessage, strings: Locale['notifications']): PushMessage {
+  const { label, optOutHint } = strings.advertising;
+  return { ...message, title: `${label} ${message.title}`, body: `${message.body}\n${optOutHint}` };
 }

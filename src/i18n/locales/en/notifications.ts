@@ -14,6 +14,7 @@ export const notifications = {
     quiz: 'Quiz',
     support: 'Support',
   },
+  advertising: { label: '(Ad)', optOutHint: 'Turn off: My > Notifications' },
   settings: {
     title: 'Notification settings',
     allowedTitle: 'Notifications are on',

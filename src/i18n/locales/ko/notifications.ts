@@ -16,6 +16,7 @@ export const notifications: Locale['notifications'] = {
     quiz: '퀴즈',
     support: '고객 지원',
   },
+  advertising: { label: '(광고)', optOutHint: '수신 거부: 마이 > 알림' },
   settings: {
     title: '알림 설정',
     allowedTitle: '알림이 켜져 있어요',
