@@ -122,6 +122,27 @@ it('sends a new id for a second redemption of the same item', async () => {
   expect(new Set(ids).size).toBe(2);
 });
 
+it('sends a new id once the coupon of a lost response has been listed and used', async () => {
+  const { server, runtime } = await renderRewards();
+  let activeCoupons = [];
+  server.handle('get', '/redemptions', () => ({ items: activeCoupons, nextCursor: null }));
+  server.handle('post', '/redemptions', ({ body }) => {
+    activeCoupons = [buildCoupon({ id: body.id })];
+    return Promise.reject(new NetworkError('timeout'));
+  });
+  await redeemAmericano();
+  await advanceTime(5_000);
+  await pressButton('Done');
+  activeCoupons = [];
+  await act(() => runtime.queryClient.invalidateQueries());
+  await advanceTime(0);
+
+  await redeemAmericano();
+
+  const ids = server.listRequests('post', '/redemptions').map(({ body }) => body.id);
+  expect(new Set(ids).size).toBe(2);
+});
+
 it('keeps a new code readable when the connection is lost right after redeeming', async () => {
   const { server, services } = await renderRewards();
   server.handle('post', '/redemptions', async ({ body }) => {

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import {
   createRedemption,
@@ -53,7 +53,14 @@ export function useRedemption(): Redemption {
     onSettled: () => void queryClient.invalidateQueries(),
   });
 
-  const findCoupon = (couponId: string | undefined) => coupons.find(({ id }) => id === couponId);
+  // A listed coupon confirms its request. Repeating the id would return that coupon again.
+  useEffect(() => {
+    const unconfirmedIds = unconfirmedIdByItemId.current;
+    for (const { id, item } of coupons) {
+      if (unconfirmedIds.get(item.id) === id) unconfirmedIds.delete(item.id);
+    }
+  }, [coupons]);
+
   const listedItem = items.find(({ id }) => id === selection?.item.id);
   const item = listedItem ?? selection?.item;
 
@@ -61,13 +68,12 @@ export function useRedemption(): Redemption {
     isVisible,
     item,
     isItemListed: listedItem !== undefined,
-    coupon: findCoupon(selection?.redemptionId) ?? mutation.data,
+    coupon: coupons.find(({ id }) => id === selection?.redemptionId) ?? mutation.data,
     isSubmitting: mutation.isPending,
     error: mutation.error,
     open: (selectedItem) => {
       const unconfirmedId = unconfirmedIdByItemId.current.get(selectedItem.id);
-      const isRetry = unconfirmedId !== undefined && !findCoupon(unconfirmedId);
-      setSelection({ item: selectedItem, redemptionId: isRetry ? unconfirmedId : randomUUID() });
+      setSelection({ item: selectedItem, redemptionId: unconfirmedId ?? randomUUID() });
       setIsVisible(true);
       mutation.reset();
     },
