@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { router } from 'expo-router';
 
 import { createDefaultApiServer } from '../../test/apiServer';
 import { buildCoupon } from '../../test/apiServer/routes/rewards';
-import { renderApp } from '../../test/renderApp';
+import { advanceTime, renderApp } from '../../test/renderApp';
 
 function renderCoupons({ active = [], past = [] }, url = '/coupons') {
   const server = createDefaultApiServer();
@@ -47,6 +48,23 @@ it('opens the coupon that the link names', async () => {
   await renderCoupons({ past: [buildCoupon({ isUsed: true })] }, '/coupons?id=coupon-1');
 
   expect(await screen.findByText('0012 3456 7890')).toBeOnTheScreen();
+});
+
+it('opens a linked coupon while the list is already showing', async () => {
+  await renderCoupons({ active: [buildCoupon()] });
+
+  act(() => router.navigate('/coupons?id=coupon-1'));
+
+  expect(await screen.findByText('0012 3456 7890')).toBeOnTheScreen();
+});
+
+it('closes a linked coupon', async () => {
+  await renderCoupons({ active: [buildCoupon()] }, '/coupons?id=coupon-1');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  await advanceTime(1_000);
+
+  expect(screen.queryByText('0012 3456 7890')).toBeNull();
 });
 
 it('copies the code without the spaces that group it', async () => {

@@ -9,19 +9,24 @@ import { COUPON_FILTERS, useCoupons, type CouponFilter } from '../hooks/rewards/
 import { useLocale } from '../hooks/useLocale';
 import { listPagedItems } from '../hooks/usePagedQuery';
 
-/** The optional `id` parameter opens that coupon. */
+/** The `id` parameter is the open coupon, so a link also works while this screen is showing. */
 export function CouponsScreen() {
   const { rewards } = useLocale();
   const { coupons } = rewards;
-  const { id: linkedId } = useLocalSearchParams<{ id?: string }>();
+  const { id: openId } = useLocalSearchParams<{ id?: string }>();
   const queries = { active: useCoupons('active'), past: useCoupons('past') };
   const [filter, setFilter] = useState<CouponFilter>('active');
-  const [sheet, setSheet] = useState({ couponId: linkedId, isOpen: linkedId !== undefined });
+  // Keeps the sheet's content during its closing animation.
+  const [closingId, setClosingId] = useState<string>();
 
   const selectedCoupon = Object.values(queries)
     .flatMap((query) => listPagedItems(query.data))
-    .find(({ id }) => id === sheet.couponId);
-  const closeSheet = () => setSheet({ ...sheet, isOpen: false });
+    .find(({ id }) => id === (openId ?? closingId));
+
+  function closeSheet(): void {
+    setClosingId(openId);
+    router.setParams({ id: undefined });
+  }
 
   return (
     <Screen title={rewards.myCoupons}>
@@ -29,7 +34,7 @@ export function CouponsScreen() {
         query={queries[filter]}
         data={listPagedItems(queries[filter].data)}
         renderItem={({ item }) => (
-          <CouponCard coupon={item} onPress={() => setSheet({ couponId: item.id, isOpen: true })} />
+          <CouponCard coupon={item} onPress={() => router.setParams({ id: item.id })} />
         )}
         header={
           <SegmentedControl
@@ -49,7 +54,7 @@ export function CouponsScreen() {
         skeletonHeights={[98, 98, 98]}
       />
       <Sheet
-        isVisible={sheet.isOpen && selectedCoupon !== undefined}
+        isVisible={openId !== undefined && selectedCoupon !== undefined}
         title={selectedCoupon?.item.title ?? ''}
         onClose={closeSheet}
       >
