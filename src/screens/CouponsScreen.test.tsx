@@ -87,3 +87,18 @@ it('marks a coupon as used', async () => {
     { path: { id: 'coupon-1' }, body: { isUsed: true } },
   ]);
 });
+
+it('says where a coupon went after it was marked as used', async () => {
+  await renderCoupons({ active: [buildCoupon()] });
+  await openCoupon();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Mark as used' }));
+
+  expect(await screen.findByText('Moved to “Past”')).toBeOnTheScreen();
+});
+
+it('labels the barcode of a used coupon', async () => {
+  await renderCoupons({ past: [buildCoupon({ isUsed: true })] }, '/coupons?id=coupon-1');
+
+  expect(await screen.findByText('You marked this coupon as used')).toBeOnTheScreen();
+});

@@ -43,7 +43,7 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
         <Text variant="bodyStrong" numberOfLines={2}>
           {item.title}
         </Text>
-        <Row justify="space-between" align="baseline" gap="xxs" isWrapping>
+        <Row justify="space-between" align="baseline" gap="xxs" isWrapping style={styles.costRow}>
           <Text variant="bodyStrong" color={isSoldOut ? 'onSurfaceVariant' : 'primaryText'}>
             {cost}
           </Text>
@@ -62,5 +62,7 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
   image: { aspectRatio: ITEM_IMAGE_ASPECT_RATIO },
-  body: { padding: spacing.md },
+  body: { flexGrow: 1, padding: spacing.md },
+  // Aligns the costs of neighbouring cards whose titles differ in line count.
+  costRow: { marginTop: 'auto' },
 });

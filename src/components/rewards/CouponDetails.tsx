@@ -43,6 +43,7 @@ export function CouponDetails({ coupon }: CouponDetailsProps) {
 
   return (
     <>
+      {coupon.isUsed && <Notice {...COUPON_STATUS_STYLES.used} title={coupons.usedHint} />}
       <Barcode code={code} />
       <Column gap="xxs">
         <Text variant="bodyStrong">{item.partnerName}</Text>

@@ -1,6 +1,7 @@
 import type { Coupon } from '../../api/rewards';
 import { useSetCouponUsed } from '../../hooks/rewards/useSetCouponUsed';
 import { useLocale } from '../../hooks/useLocale';
+import { useToast } from '../../hooks/useToast';
 import { Button, ErrorText } from '../ui';
 
 interface CouponUsageButtonProps {
@@ -11,6 +12,13 @@ interface CouponUsageButtonProps {
 export function CouponUsageButton({ coupon, onChanged }: CouponUsageButtonProps) {
   const { coupons } = useLocale().rewards;
   const setUsed = useSetCouponUsed(coupon.id);
+  const { showSuccess } = useToast();
+
+  function confirmChange({ isUsed }: Coupon): void {
+    onChanged();
+    showSuccess(isUsed ? coupons.markedUsed : coupons.markedUnused);
+  }
+
   return (
     <>
       <ErrorText error={setUsed.error} />
@@ -19,7 +27,7 @@ export function CouponUsageButton({ coupon, onChanged }: CouponUsageButtonProps)
         variant="link"
         isCompact
         isLoading={setUsed.isPending}
-        onPress={() => setUsed.mutate(!coupon.isUsed, { onSuccess: onChanged })}
+        onPress={() => setUsed.mutate(!coupon.isUsed, { onSuccess: confirmChange })}
       />
     </>
   );

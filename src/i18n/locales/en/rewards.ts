@@ -49,6 +49,9 @@ export const rewards = {
     copyCode: 'Copy code',
     markUsed: 'Mark as used',
     markUnused: 'Mark as unused',
+    usedHint: 'You marked this coupon as used',
+    markedUsed: 'Moved to “Past”',
+    markedUnused: 'Moved to “To use”',
     empty: {
       active: {
         title: 'No coupons to use',

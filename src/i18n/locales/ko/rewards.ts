@@ -49,6 +49,9 @@ export const rewards: Locale['rewards'] = {
     copyCode: '코드 복사',
     markUsed: '사용 완료로 표시',
     markUnused: '사용 전으로 되돌리기',
+    usedHint: '사용 완료로 표시한 쿠폰이에요',
+    markedUsed: '‘지난 쿠폰’으로 옮겼어요',
+    markedUnused: '‘사용 전’으로 옮겼어요',
     empty: {
       active: {
         title: '사용할 쿠폰이 없어요',
