@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Balance } from '../components/rewards/Balance';
@@ -26,7 +27,7 @@ import { listPagedItems } from '../hooks/usePagedQuery';
 import { HOUR_MS } from '../utils/time';
 
 export function HistoryScreen() {
-  const { entries } = useLocale().rewards;
+  const { earn, entries } = useLocale().rewards;
   const { formatDay } = useFormatter();
   const nowMs = useNow(HOUR_MS);
   const queryClient = useQueryClient();
@@ -63,11 +64,20 @@ export function HistoryScreen() {
           </Card>
         }
         emptyState={
-          <EmptyState
-            icon="receipt-outline"
-            title={filter === 'debit' ? entries.noDebitsTitle : entries.emptyTitle}
-            message={filter === 'debit' ? entries.noDebitsMessage : entries.emptyMessage}
-          />
+          filter === 'debit' ? (
+            <EmptyState
+              icon="receipt-outline"
+              title={entries.noDebitsTitle}
+              message={entries.noDebitsMessage}
+            />
+          ) : (
+            <EmptyState
+              icon="receipt-outline"
+              title={entries.emptyTitle}
+              message={entries.emptyMessage}
+              action={{ label: earn.title, onPress: () => router.push('/earn') }}
+            />
+          )
         }
         skeletonHeights={[208, 140]}
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}

@@ -157,3 +157,32 @@ it('keeps a new code readable when the connection is lost right after redeeming'
 
   expect(screen.getByText('0012 3456 7890')).toBeOnTheScreen();
 });
+
+it('tells a user who can afford nothing how to earn', async () => {
+  await renderApp('/rewards');
+
+  await pressButton(/Earn 1 P for every km/);
+
+  expect(await screen.findByText('1 P per km, up to 100 P a day')).toBeVisible();
+});
+
+it('omits the earning card once a reward is affordable', async () => {
+  await renderRewards();
+
+  expect(screen.queryByText('Earn 1 P for every km')).toBeNull();
+});
+
+it.each([
+  [/Drive gently/, '/grade'],
+  [/Invite a friend/, '/invite'],
+  [/Win the daily quiz/, '/quiz'],
+  [/Join an event/, '/events'],
+  [/Post and comment/, '/community'],
+])('opens the way to earn %s', async (name, expectedPathname) => {
+  const { getPathname } = await renderRewards();
+  await pressButton('How to earn points');
+
+  await pressButton(name);
+
+  expect(getPathname()).toBe(expectedPathname);
+});

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { BalanceCard } from '../components/rewards/BalanceCard';
 import { CatalogCard } from '../components/rewards/CatalogCard';
+import { EarnCard } from '../components/rewards/EarnCard';
 import { RedeemSheet } from '../components/rewards/RedeemSheet';
-import { ChipGroup, Column, EmptyState, PagedList, Screen } from '../components/ui';
+import { ChipGroup, Column, EmptyState, IconButton, PagedList, Screen } from '../components/ui';
 import {
   CATALOG_FILTERS,
   filterCatalog,
@@ -29,12 +30,25 @@ export function RewardsScreen() {
   const balance = useCurrentUser().data?.pointsBalance;
   const redemption = useRedemption();
   const [filter, setFilter] = useState<CatalogFilter>('all');
+  const items = listPagedItems(catalogQuery.data);
+  const isNothingAffordable =
+    catalogQuery.data !== undefined && filterCatalog(items, 'affordable', balance).length === 0;
 
   return (
-    <Screen title={common.tabs.rewards} isTab>
+    <Screen
+      title={common.tabs.rewards}
+      isTab
+      headerActions={
+        <IconButton
+          icon="help-circle-outline"
+          accessibilityLabel={rewards.earn.title}
+          onPress={() => router.push('/earn')}
+        />
+      }
+    >
       <PagedList
         query={catalogQuery}
-        data={filterCatalog(listPagedItems(catalogQuery.data), filter, balance)}
+        data={filterCatalog(items, filter, balance)}
         numColumns={2}
         columnWrapperStyle={styles.row}
         renderItem={({ item }) => (
@@ -44,7 +58,10 @@ export function RewardsScreen() {
         )}
         header={
           <Column gap="sm" style={styles.header}>
-            <BalanceCard />
+            <Column gap="md">
+              <BalanceCard />
+              {isNothingAffordable && <EarnCard />}
+            </Column>
             <ChipGroup
               accessibilityLabel={catalog.filterLabel}
               options={CATALOG_FILTERS.map((value) => ({ value, label: catalog.filters[value] }))}
@@ -59,7 +76,6 @@ export function RewardsScreen() {
               icon="gift-outline"
               title={catalog.noneAffordableTitle}
               message={catalog.noneAffordableMessage}
-              action={{ label: catalog.seeEvents, onPress: () => router.push('/events') }}
             />
           ) : (
             <EmptyState

@@ -12,8 +12,26 @@ export const rewards = {
     emptyTitle: 'No rewards here yet',
     emptyMessage: 'Your points keep adding up while we stock the shelves.',
     noneAffordableTitle: 'Nothing in reach yet',
-    noneAffordableMessage: 'Every trip earns points, and events add more.',
-    seeEvents: 'See events',
+    noneAffordableMessage: 'Rewards you can redeem will show up here.',
+  },
+  earn: {
+    title: 'How to earn points',
+    card: {
+      title: 'Earn 1 P for every km',
+      message: 'Just drive or ride. Invites, the quiz and events pay even more.',
+    },
+    automaticTitle: 'Just by moving',
+    trips: { title: 'Drive or ride', subtitle: '1 P per km, up to 100 P a day' },
+    distance: { title: 'Go further', subtitle: '20 P for every 50 km in a day' },
+    grade: { title: 'Drive gently', subtitle: 'Grade A doubles your points per km' },
+    extraTitle: 'Get there sooner',
+    invite: { title: 'Invite a friend', subtitle: '1,000 P for each of you' },
+    quiz: { title: 'Win the daily quiz', subtitle: 'Winners share the prize at 12:30' },
+    events: { title: 'Join an event', subtitle: 'Check in or reach a goal' },
+    community: {
+      title: 'Post and comment',
+      subtitle: '10 P a post and 2 P a comment, up to 50 P a day',
+    },
   },
   redeem: {
     cost: 'Price',
