@@ -6,13 +6,13 @@ import { createDefaultApiServer } from '../../test/apiServer';
 import { buildCoupon } from '../../test/apiServer/routes/rewards';
 import { advanceTime, renderApp } from '../../test/renderApp';
 
-function renderCoupons({ active = [], past = [] }, url = '/coupons') {
+function renderCoupons({ active = [], past = [], permissions }, url = '/coupons') {
   const server = createDefaultApiServer();
   server.handle('get', '/redemptions', ({ query }) => ({
     items: query.isActive ? active : past,
     nextCursor: null,
   }));
-  return renderApp(url, { server });
+  return renderApp(url, { server, permissions });
 }
 
 async function openCoupon() {
@@ -101,4 +101,15 @@ it('labels the barcode of a used coupon', async () => {
   await renderCoupons({ past: [buildCoupon({ isUsed: true })] }, '/coupons?id=coupon-1');
 
   expect(await screen.findByText('You marked this coupon as used')).toBeOnTheScreen();
+});
+
+it('offers notifications while a code is on its way', async () => {
+  await renderCoupons({
+    active: [buildCoupon({ state: 'pending', code: null })],
+    permissions: { notifications: { status: 'undetermined', canAskAgain: true } },
+  });
+
+  await openCoupon();
+
+  expect(screen.getByText('Hear when your code arrives.')).toBeOnTheScreen();
 });

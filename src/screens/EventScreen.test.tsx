@@ -74,3 +74,11 @@ it('opens a listed event while offline', async () => {
 
   expect(await screen.findByText('Take 5 transit rides')).toBeVisible();
 });
+
+it('links from the list to the opt-in for event news', async () => {
+  const { getPathname } = await renderEvent('/events');
+
+  await userEvent.press(await screen.findByText('Get alerts for new events'));
+
+  expect(getPathname()).toBe('/settings/notifications');
+});

@@ -1,4 +1,5 @@
 import { EventCard, EVENT_CARD_HEIGHT } from '../components/events/EventCard';
+import { EventNewsOffer } from '../components/events/EventNewsOffer';
 import { EmptyState, PagedList, Screen } from '../components/ui';
 import { useEvents } from '../hooks/events/useEvents';
 import { useLocale } from '../hooks/useLocale';
@@ -13,6 +14,7 @@ export function EventsScreen() {
         query={query}
         data={listPagedItems(query.data)}
         renderItem={({ item }) => <EventCard event={item} />}
+        ListFooterComponent={query.data && <EventNewsOffer />}
         emptyState={
           <EmptyState icon="flag-outline" title={events.emptyTitle} message={events.emptyMessage} />
         }

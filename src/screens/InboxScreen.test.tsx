@@ -75,3 +75,23 @@ it('offers a retry when loading fails', async () => {
 
   expect(await findRow()).toBeVisible();
 });
+
+it('offers the notification permission to a user who was never asked', async () => {
+  const permissions = { notifications: { status: 'undetermined', canAskAgain: true } };
+  const { services } = await renderApp('/inbox', { permissions });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+
+  expect((await services.permissions.getSnapshot()).notifications.status).toBe('granted');
+});
+
+it.each([
+  { status: 'granted', canAskAgain: true },
+  { status: 'denied', canAskAgain: false },
+])('does not offer the notification permission in the state %j', async (notifications) => {
+  await renderApp('/inbox', { permissions: { notifications } });
+
+  await screen.findByText('No notifications yet');
+
+  expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
+});

@@ -2,9 +2,11 @@ import { useRouter } from 'expo-router';
 
 import { INBOX_KEY } from '../api/notifications';
 import { InboxRow } from '../components/notifications/InboxRow';
+import { NotificationOffer } from '../components/notifications/NotificationOffer';
 import { EmptyState, IconButton, PagedList, Screen } from '../components/ui';
 import { useInbox, useUnreadCount } from '../hooks/notifications/useInbox';
 import { useMarkRead } from '../hooks/notifications/useMarkRead';
+import { useCanRequestNotifications } from '../hooks/notifications/useNotificationPermission';
 import { useOpenNotification } from '../hooks/notifications/useOpenNotification';
 import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
@@ -25,6 +27,7 @@ export function InboxScreen() {
   const unreadCount = useUnreadCount();
   const markRead = useMarkRead();
   const openNotification = useOpenNotification();
+  const canRequestNotifications = useCanRequestNotifications();
 
   return (
     <Screen
@@ -58,6 +61,9 @@ export function InboxScreen() {
             onPress={() => openNotification({ target: item.target, messageId: item.id })}
           />
         )}
+        header={
+          canRequestNotifications && <NotificationOffer message={notifications.offers.inbox} />
+        }
         onRefresh={() => queryClient.invalidateQueries({ queryKey: INBOX_KEY })}
         skeletonHeights={SKELETON_HEIGHTS}
         emptyState={

@@ -39,3 +39,12 @@ it('turns the switch back off when saving fails', async () => {
   expect(await screen.findByText('The server failed.')).toBeVisible();
   expect(await screen.findByRole('switch', { name: /Event/, checked: false })).toBeVisible();
 });
+
+it('requests the permission with the opt-in to event news', async () => {
+  const notifications = { status: 'undetermined', canAskAgain: true };
+  await renderApp(URL, { permissions: { notifications } });
+
+  fireEvent(await findEventSwitch(), 'valueChange', true);
+
+  expect(await screen.findByText('Notifications are on')).toBeVisible();
+});

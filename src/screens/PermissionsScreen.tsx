@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { NotificationOffer } from '../components/notifications/NotificationOffer';
 import { PermissionChecklist } from '../components/permissions/PermissionChecklist';
 import { PermissionDisclosure } from '../components/permissions/PermissionDisclosure';
-import { Button, Notice, Screen, ScrollContent, Skeleton } from '../components/ui';
+import { Button, Screen, ScrollContent, Skeleton } from '../components/ui';
 import { getPermissionStep } from '../hooks/permissions/permissionStep';
 import { usePermissionFlow } from '../hooks/permissions/usePermissionFlow';
 import { useTrackerSnapshot } from '../hooks/tracking/useTrackerSnapshot';
@@ -12,8 +13,7 @@ import { spacing } from '../theme';
 export function PermissionsScreen() {
   const strings = useLocale().permissions;
   const permissions = useTrackerSnapshot((snapshot) => snapshot.permissions);
-  const { performStep, canSkipStep, requestNotifications, leaveFlow, isRequesting } =
-    usePermissionFlow();
+  const { performStep, canSkipStep, leaveFlow, isRequesting } = usePermissionFlow();
   const skipButton = <Button variant="link" label={strings.notNow} onPress={leaveFlow} isCompact />;
 
   if (permissions === null) {
@@ -28,8 +28,6 @@ export function PermissionsScreen() {
 
   const step = getPermissionStep(permissions);
   const isComplete = step === 'complete';
-  const { notifications } = permissions;
-  const canRequestNotifications = notifications.status !== 'granted' && notifications.canAskAgain;
   return (
     <Screen
       footer={
@@ -46,14 +44,7 @@ export function PermissionsScreen() {
       {/* The key resets the scroll position, so each step starts at its disclosure. */}
       <ScrollContent key={step} style={styles.content}>
         <PermissionDisclosure step={step} />
-        {isComplete && canRequestNotifications && (
-          <Notice
-            icon="notifications-outline"
-            title={strings.notifications.title}
-            message={strings.notifications.purpose}
-            action={{ label: strings.notifications.action, onPress: requestNotifications }}
-          />
-        )}
+        {isComplete && <NotificationOffer message={strings.notifications.purpose} />}
         <PermissionChecklist permissions={permissions} />
       </ScrollContent>
     </Screen>

@@ -1,4 +1,6 @@
+import { useCanRequestNotifications } from '../../hooks/notifications/useNotificationPermission';
 import { useSetEventNews } from '../../hooks/notifications/useNotificationPreferences';
+import { usePermissionFlow } from '../../hooks/permissions/usePermissionFlow';
 import { useLocale } from '../../hooks/useLocale';
 import { ListGroup, SwitchRow } from '../ui';
 
@@ -9,6 +11,14 @@ interface EventNewsRowProps {
 export function EventNewsRow({ isEnabled }: EventNewsRowProps) {
   const { settings } = useLocale().notifications;
   const setEventNews = useSetEventNews();
+  const canRequestNotifications = useCanRequestNotifications();
+  const { requestNotifications } = usePermissionFlow();
+
+  function changeEventNews(isOn: boolean): void {
+    setEventNews.mutate(isOn);
+    if (isOn && canRequestNotifications) requestNotifications();
+  }
+
   return (
     <ListGroup>
       <SwitchRow
@@ -17,7 +27,7 @@ export function EventNewsRow({ isEnabled }: EventNewsRowProps) {
         subtitle={settings.eventNewsHint}
         value={setEventNews.isPending ? setEventNews.variables : isEnabled}
         isDisabled={setEventNews.isPending}
-        onChange={(value) => setEventNews.mutate(value)}
+        onChange={changeEventNews}
       />
     </ListGroup>
   );

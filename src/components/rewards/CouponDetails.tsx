@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { Coupon } from '../../api/rewards';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
+import { NotificationOffer } from '../notifications/NotificationOffer';
 import { Button, Column, Notice, Text } from '../ui';
 import { Barcode } from './Barcode';
 import { COUPON_STATUS_STYLES } from './couponStatus';
@@ -15,7 +16,7 @@ interface CouponDetailsProps {
 
 /** The code of an issued coupon, or why there is none. */
 export function CouponDetails({ coupon }: CouponDetailsProps) {
-  const { common, rewards } = useLocale();
+  const { common, notifications, rewards } = useLocale();
   const { coupons } = rewards;
   const { formatPoints, formatDate, formatDateTime } = useFormatter();
   const [isCopied, setIsCopied] = useState(false);
@@ -37,6 +38,7 @@ export function CouponDetails({ coupon }: CouponDetailsProps) {
               : `${cause} ${coupons.refundPromise(cost, refundTime)}`
           }
         />
+        {state !== 'refunded' && <NotificationOffer message={notifications.offers.coupon} />}
       </>
     );
   }

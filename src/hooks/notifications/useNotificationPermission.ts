@@ -5,3 +5,8 @@ import { useTrackerSnapshot } from '../tracking/useTrackerSnapshot';
 export function useNotificationPermission(): PermissionSnapshot['notifications'] | undefined {
   return useTrackerSnapshot(({ permissions }) => permissions?.notifications);
 }
+
+export function useCanRequestNotifications(): boolean {
+  const permission = useNotificationPermission();
+  return permission !== undefined && permission.status !== 'granted' && permission.canAskAgain;
+}

@@ -14,6 +14,11 @@ export const notifications = {
     quiz: 'Quiz',
     support: 'Support',
   },
+  offers: {
+    inbox: 'Hear about prizes, coupons and replies.',
+    coupon: 'Hear when your code arrives.',
+    eventNews: 'Get alerts for new events',
+  },
   advertising: { label: '(Ad)', optOutHint: 'Turn off: My > Notifications' },
   settings: {
     title: 'Notification settings',

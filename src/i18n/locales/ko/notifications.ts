@@ -16,6 +16,11 @@ export const notifications: Locale['notifications'] = {
     quiz: '퀴즈',
     support: '고객 지원',
   },
+  offers: {
+    inbox: '상금, 쿠폰, 답변 소식을 알려 드려요.',
+    coupon: '코드가 도착하면 알려 드려요.',
+    eventNews: '새 이벤트 알림 받기',
+  },
   advertising: { label: '(광고)', optOutHint: '수신 거부: 마이 > 알림' },
   settings: {
     title: '알림 설정',
