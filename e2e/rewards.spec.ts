@@ -84,6 +84,34 @@ test('a coupon that gets no code is refunded after 24 hours', async ({ page, pho
   await expect(phone.getText(/2,000 P went back to your balance/)).toBeVisible();
 });
 
+test('a failed coupon gets its code once the issuer recovers', async ({ page, phone, api }) => {
+  await api.put('/dev/coupon-issuer', { data: { isFailing: true } });
+  await phone.pressButton(/^Iced americano/);
+  await phone.pressButton('Redeem for 3,000 P');
+  await expect(phone.getText('Issuing failed')).toBeVisible();
+
+  await api.put('/dev/coupon-issuer', { data: { isFailing: false } });
+
+  await expect(phone.getText(CODE_PATTERN)).toBeVisible();
+  await expect(page.getByLabel('Your points 2,000 P')).toBeAttached();
+});
+
+test('the dev panel adds points', async ({ page, phone }) => {
+  await phone.pressButton('Open dev panel');
+
+  await phone.pressButton('Add 5,000 P');
+
+  await expect(page.getByLabel('Your points 10,000 P')).toBeAttached();
+});
+
+test('the dev panel makes the coupon issuer fail', async ({ page, phone }) => {
+  await phone.pressButton('Open dev panel');
+
+  await page.getByRole('switch', { name: 'Coupon issuer fails' }).click();
+
+  await expect.poll(() => phone.fetchJson('/dev/coupon-issuer')).toEqual({ isFailing: true });
+});
+
 test('checking in to an event adds its reward to the balance', async ({ page, phone }) => {
   await phone.open('/events');
 

@@ -12,6 +12,7 @@ import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
 import { QuizSection } from './QuizSection';
 import { PhotoSection } from './PhotoSection';
+import { RewardsSection } from './RewardsSection';
 import type { SectionProps } from './sectionProps';
 import { TripsSection } from './TripsSection';
 
@@ -19,6 +20,7 @@ const SECTIONS: ComponentType<SectionProps>[] = [
   AccountSection,
   TripsSection,
   QuizSection,
+  RewardsSection,
   DeviceSection,
   NotificationSection,
   PhotoSection,

@@ -2,6 +2,8 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
+const NEVER_ASKED = { notifications: { status: 'undetermined', canAskAgain: true } };
+
 test('catalog and redemption @tabs', async ({ page, phone, strings: { common, rewards } }) => {
   await phone.openSignedIn('/rewards');
   await expect(phone.getText('Iced americano')).toBeVisible();
@@ -25,27 +27,29 @@ test('catalog and redemption @tabs', async ({ page, phone, strings: { common, re
   await captureScreen(page, 'rewards-sheet-issued');
 });
 
-test('coupons and history', async ({ page, phone, apiUrl, strings: { common, rewards } }) => {
+test('coupons and history', async ({ page, phone, api, strings: { common, rewards } }) => {
   const { statuses, filters } = rewards.coupons;
-  // The issuer of the dev server never fails, so a failed copy of the first coupon is added.
-  await page.route(`${apiUrl}/redemptions?isActive=true*`, async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    json.items.push({ ...json.items[0], id: 'failed', state: 'failed' });
-    await route.fulfill({ response, json });
-  });
-  await phone.openSignedIn('/coupons');
-  await expect(phone.getText(statuses.issued)).toBeVisible();
+  await phone.openSignedIn('/rewards', { permissions: NEVER_ASKED });
+  await api.put('/dev/coupon-issuer', { data: { isFailing: true } });
+  await phone.pressButton(/^Parking/);
+  await phone.pressButton(rewards.redeem.confirm('1,000 P'));
+  await expect(phone.getText(statuses.failed)).toBeVisible();
+  await captureScreen(page, 'rewards-sheet-failed');
+  await api.put('/dev/coupon-issuer', { data: { isFailing: false } });
+  await phone.open('/coupons');
+  await expect(phone.getText(statuses.pending)).toBeVisible();
   await captureScreen(page, 'coupons');
 
-  for (const status of ['issued', 'pending', 'failed']) {
-    await phone.getText(statuses[status]).click();
+  for (const status of ['issued', 'pending']) {
+    await phone.getText(statuses[status]).first().click();
     await captureScreen(page, `coupons-${status}`);
     await phone.pressButton(common.close);
   }
 
   await page.getByRole('radio', { name: filters.past }).click();
   await captureScreen(page, 'coupons-past');
+  await phone.getText(statuses.used).click();
+  await captureScreen(page, 'coupons-used');
 
   await phone.open('/history');
   await expect(phone.getText(common.today)).toBeVisible();

@@ -10,7 +10,7 @@ from pydantic import SecretStr
 
 from dev.clock_storage import load_clock_offset
 from dev.databases import DEFAULT_DATABASE_URL
-from dev.fakes import AdjustableClock, RecordingSmsSender
+from dev.fakes import AdjustableClock, RecordingSmsSender, SwitchableCouponIssuer
 from dev.jobs import DEV_JOBS
 from dev.router import create_dev_router
 from dev.seed.console import OPERATOR_PASSWORD, OPERATOR_USERNAME
@@ -19,7 +19,6 @@ from dev.seed.users import COMMUTER_PHONE, EMPTY_ACCOUNT_PHONE
 from gilmoa.config import Secret, Settings
 from gilmoa.context import AppContext, Dependencies
 from gilmoa.main import create_app
-from gilmoa.rewards.issuer import PartnerCodeIssuer
 from gilmoa.worker import create_scheduler
 
 
@@ -33,11 +32,12 @@ class DevSettings(Settings):
 
 def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
     sms_sender = RecordingSmsSender()
-    dependencies = Dependencies(
-        clock=clock, coupon_issuer=PartnerCodeIssuer(), sms_sender=sms_sender
-    )
+    coupon_issuer = SwitchableCouponIssuer()
+    dependencies = Dependencies(clock=clock, coupon_issuer=coupon_issuer, sms_sender=sms_sender)
     app = create_app(settings, dependencies)
-    app.include_router(create_dev_router(clock=clock, sms_sender=sms_sender))
+    app.include_router(
+        create_dev_router(clock=clock, coupon_issuer=coupon_issuer, sms_sender=sms_sender)
+    )
     # The browser preview is served from another port of the same machine.
     app.add_middleware(
         CORSMiddleware,

@@ -1,7 +1,12 @@
-"""Stand-ins for the system clock and the SMS gateway."""
+"""Stand-ins for the system clock, the SMS gateway and the coupon issuer."""
 
 import re
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from gilmoa.rewards.issuer import PartnerCodeIssuer
 
 
 class AdjustableClock:
@@ -27,3 +32,17 @@ class RecordingSmsSender:
     def find_last_code(self, phone: str) -> str | None:
         match = re.search(r"\d{6}", self.last_text_by_phone.get(phone, ""))
         return match[0] if match else None
+
+
+class SwitchableCouponIssuer(PartnerCodeIssuer):
+    """Issues the uploaded codes, or raises while `is_failing` is set."""
+
+    def __init__(self) -> None:
+        self.is_failing = False
+
+    async def issue_code(
+        self, connection: AsyncConnection, *, item_id: UUID, now: datetime
+    ) -> str | None:
+        if self.is_failing:
+            raise RuntimeError("PUT /dev/coupon-issuer has set isFailing to true")
+        return await super().issue_code(connection, item_id=item_id, now=now)

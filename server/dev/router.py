@@ -3,9 +3,10 @@
 from fastapi import APIRouter
 
 from dev.clock_control import move_clock
-from dev.fakes import AdjustableClock, RecordingSmsSender
+from dev.fakes import AdjustableClock, RecordingSmsSender, SwitchableCouponIssuer
 from dev.ledger_router import router as ledger_router
 from dev.quiz_router import create_quiz_router
+from dev.rewards_router import create_rewards_router
 from gilmoa.auth.sessions import create_session_token
 from gilmoa.dependencies import Context, Now, Transaction
 from gilmoa.errors import NotFoundError
@@ -18,7 +19,9 @@ class ClockState(ApiModel):
     now: Timestamp
 
 
-def create_dev_router(*, clock: AdjustableClock, sms_sender: RecordingSmsSender) -> APIRouter:
+def create_dev_router(
+    *, clock: AdjustableClock, coupon_issuer: SwitchableCouponIssuer, sms_sender: RecordingSmsSender
+) -> APIRouter:
     router = APIRouter(prefix="/dev")
 
     @router.get("/sms/{phone}")
@@ -51,4 +54,5 @@ def create_dev_router(*, clock: AdjustableClock, sms_sender: RecordingSmsSender)
 
     router.include_router(create_quiz_router(clock=clock))
     router.include_router(ledger_router)
+    router.include_router(create_rewards_router(coupon_issuer=coupon_issuer))
     return router
