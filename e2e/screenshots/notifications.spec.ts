@@ -3,11 +3,16 @@ import { expect, test } from '../support/fixtures';
 
 const INBOX_REQUEST = (url) => url.pathname === '/notifications';
 
-test('inbox and settings', async ({ page, phone, strings: { notifications, common } }) => {
+test('inbox and settings', async ({ page, phone, strings }) => {
+  const { notifications, common } = strings;
   const { settings } = notifications;
-  await phone.openSignedIn('/inbox');
+  const permissions = { notifications: { status: 'undetermined', canAskAgain: true } };
+  await phone.openSignedIn('/inbox', { permissions });
   await expect(page.getByRole('button', { name: notifications.markAllRead })).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'inbox-offer');
+  await phone.pressButton(strings.permissions.notifications.action);
+  await expect(phone.getText(notifications.offers.inbox)).toBeHidden();
   await captureScreen(page, 'inbox');
 
   await phone.pressButton(settings.title);

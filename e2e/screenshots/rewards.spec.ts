@@ -77,7 +77,37 @@ test('rewards without content', async ({ page, phone, apiUrl, strings: { common,
   await captureScreen(page, 'rewards-error');
 
   await phone.pressButton(common.retry);
+  await expect(phone.getText(rewards.earn.card.title)).toBeVisible();
+  await captureScreen(page, 'rewards-new-user');
+
   await page.getByRole('radio', { name: rewards.catalog.filters.affordable }).click();
   await expect(phone.getText(rewards.catalog.noneAffordableTitle)).toBeVisible();
   await captureScreen(page, 'rewards-none-affordable');
+
+  await phone.pressButton(rewards.earn.title);
+  await expect(phone.getText(rewards.earn.extraTitle)).toBeVisible();
+  await captureScreen(page, 'earn', { isFullHeight: true });
+});
+
+test('loading states', async ({ page, phone, apiUrl }) => {
+  const screens = [
+    ['coupons', '/coupons'],
+    ['history', '/history'],
+    ['events', '/events'],
+    ['event', '/events/event-1'],
+    ['invite', '/invite'],
+    ['inbox', '/inbox'],
+    ['notification-settings', '/settings/notifications'],
+  ];
+  const heldPathPattern = /^\/(redemptions|ledger|events|invites|notifications)/;
+  await page.route(
+    (url) => url.origin === apiUrl && heldPathPattern.test(url.pathname),
+    () => {},
+  );
+
+  for (const [name, url] of screens) {
+    await phone.openSignedIn(url);
+    await expect(page.getByRole('progressbar').filter({ visible: true })).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  }
 });
