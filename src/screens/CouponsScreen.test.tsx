@@ -60,6 +60,8 @@ it('opens a linked coupon while the list is already showing', async () => {
 
 it('closes a linked coupon', async () => {
   await renderCoupons({ active: [buildCoupon()] }, '/coupons?id=coupon-1');
+  await screen.findByText('0012 3456 7890');
+  await advanceTime(1_000);
 
   await userEvent.press(await screen.findByRole('button', { name: 'Close' }));
   await advanceTime(1_000);
