@@ -71,6 +71,18 @@ it.each([
   expect(screen.getByText(reason)).toBeOnTheScreen();
 });
 
+it('shows no success notice for a redemption without a code', async () => {
+  const { server } = await renderRewards();
+  server.handle('post', '/redemptions', ({ body }) =>
+    buildCoupon({ id: body.id, state: 'failed', code: null }),
+  );
+
+  await redeemAmericano();
+
+  expect(await screen.findByText('Issuing failed')).toBeOnTheScreen();
+  expect(screen.queryByText('Saved to My coupons')).toBeNull();
+});
+
 it('queues no redemption while offline', async () => {
   const { server, services } = await renderRewards();
   await act(() => services.connectivity.setOnline(false));

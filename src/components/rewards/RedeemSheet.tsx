@@ -18,12 +18,14 @@ export function RedeemSheet({ redemption }: RedeemSheetProps) {
     <Sheet isVisible={isVisible} title={item?.title ?? ''} onClose={close}>
       {coupon ? (
         <>
-          <Notice
-            icon="checkmark-circle"
-            color="positive"
-            title={rewards.redeem.redeemed}
-            message={rewards.redeem.spent(formatPoints(coupon.costPoints))}
-          />
+          {coupon.code !== null && (
+            <Notice
+              icon="checkmark-circle"
+              color="positive"
+              title={rewards.redeem.redeemed}
+              message={rewards.redeem.spent(formatPoints(coupon.costPoints))}
+            />
+          )}
           <CouponDetails coupon={coupon} />
           <Button label={common.done} onPress={close} />
         </>

@@ -28,9 +28,12 @@ export const rewards: Locale['rewards'] = {
     grade: { title: '부드럽게 운전하기', subtitle: 'A 등급은 기본 포인트 2배' },
     extraTitle: '더 빨리 모으려면',
     invite: { title: '친구 초대하기', subtitle: '친구도 나도 1,000 P' },
-    quiz: { title: '오늘의 퀴즈 풀기', subtitle: '매일 12:30, 우승자끼리 상금을 나눠요' },
+    quiz: { title: '오늘의 퀴즈 풀기', subtitle: '매일 12:30, 상금 나눠 받기' },
     events: { title: '이벤트 참여하기', subtitle: '출석하거나 목표 달성하기' },
-    community: { title: '글과 댓글 쓰기', subtitle: '글 10 P, 댓글 2 P, 하루 50 P까지' },
+    community: {
+      title: '글과 댓글 쓰기',
+      subtitle: '글 10 P, 댓글 2 P (하루\u00a0최대\u00a050\u00a0P)',
+    },
   },
   redeem: {
     cost: '가격',
