@@ -4,6 +4,8 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import SEEK_END, BytesIO
+from itertools import product
+from math import ceil
 from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageCms, ImageOps
@@ -20,11 +22,13 @@ MAX_IMAGE_MEGAPIXELS = 50
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
 FULL_SIZE_EDGE_PX = 1600
 THUMBNAIL_EDGE_PX = 720
+REDUCED_TILE_EDGE_PX = 128
 JPEG_QUALITY = 85
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
-# One decoded 50 megapixel image takes 200 MB, so the worker count bounds the process's memory.
-_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+# Decoding 50 megapixels takes 200 MB for a PNG and 800 MB for a WebP, of which Pillow holds four
+# copies. One worker keeps concurrent uploads from adding up.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 @dataclass(frozen=True)
@@ -57,15 +61,46 @@ def _reencode_image(file: BinaryIO) -> ProcessedImage:
 
 
 def _decode_image(file: BinaryIO) -> Image.Image:
+    image, orientation = _read_reduced_image(file)
+    image.thumbnail((FULL_SIZE_EDGE_PX, FULL_SIZE_EDGE_PX))
+    return _apply_orientation(_copy_pixels(_convert_to_srgb(image)), orientation)
+
+
+def _read_reduced_image(file: BinaryIO) -> tuple[Image.Image, int]:
+    """Return the image and its EXIF orientation. The full-size pixels are freed on return."""
     # Opening reads only the header.
-    image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
+    image = Image.open(file, formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
         raise ImageResolutionTooHighError(limit_megapixels=MAX_IMAGE_MEGAPIXELS)
-    image = _convert_to_resizable_mode(image)
-    # A reducing gap of 1 lets the JPEG decoder scale down while it decodes.
-    image.thumbnail((FULL_SIZE_EDGE_PX, FULL_SIZE_EDGE_PX), reducing_gap=1)
-    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    return _apply_orientation(_copy_pixels(_convert_to_srgb(image)), orientation)
+    # Only the JPEG decoder can scale down while it decodes.
+    image.draft(None, _get_reduced_size(image))
+    return _reduce_by_tile(image), image.getexif().get(ExifTags.Base.Orientation, 1)
+
+
+def _get_reduction_factor(image: Image.Image) -> int:
+    """Return the largest integer factor that leaves at least FULL_SIZE_EDGE_PX."""
+    return max(max(image.size) // FULL_SIZE_EDGE_PX, 1)
+
+
+def _get_reduced_size(image: Image.Image) -> tuple[int, int]:
+    factor = _get_reduction_factor(image)
+    return ceil(image.width / factor), ceil(image.height / factor)
+
+
+def _reduce_by_tile(image: Image.Image) -> Image.Image:
+    """Converting or resizing `image` whole would make a second full-size copy of it."""
+    factor = _get_reduction_factor(image)
+    if factor == 1:
+        return _convert_to_resizable_mode(image)
+    # Resizing one pixel allocates the result with the mode and the colour profile of the tiles.
+    first_pixel = _convert_to_resizable_mode(image.crop((0, 0, 1, 1)))
+    reduced_image = first_pixel.resize(_get_reduced_size(image))
+    step = REDUCED_TILE_EDGE_PX * factor
+    for left, top in product(range(0, image.width, step), range(0, image.height, step)):
+        tile = image.crop((left, top, min(left + step, image.width), min(top + step, image.height)))
+        reduced_tile = _convert_to_resizable_mode(tile).reduce(factor)
+        reduced_image.paste(reduced_tile, (left // factor, top // factor))
+    return reduced_image
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:

@@ -88,6 +88,20 @@ async def test_process_image_draws_transparency_over_white(mode, image_format, s
     assert (await process_and_open(content)).getpixel((4, 4)) == WHITE
 
 
+@pytest.mark.parametrize("mode", ["RGBA", "P"])
+async def test_process_image_keeps_the_transparency_of_an_image_reduced_in_tiles(mode):
+    save_options = {"transparency": 0} if mode == "P" else {}
+    content = encode_image(Image.new(mode, (3300, 600)), "PNG", **save_options)
+
+    assert (await process_and_open(content)).convert("L").getextrema() == (255, 255)
+
+
+async def test_process_image_leaves_no_seam_or_border_between_tiles():
+    content = encode_image(Image.new("L", (4999, 1001), 128), "PNG")
+
+    assert (await process_and_open(content)).convert("L").getextrema() == (128, 128)
+
+
 async def test_process_image_converts_cmyk():
     content = encode_image(Image.new("CMYK", (8, 8), (0, 255, 255, 0)))
 
@@ -100,12 +114,14 @@ async def test_process_image_scales_16_bit_greyscale():
     assert (await process_and_open(content)).getpixel((4, 4)) == (128, 128, 128)
 
 
-async def test_process_image_applies_the_colour_profile():
+@pytest.mark.parametrize("width", [8, 3200])
+async def test_process_image_applies_the_colour_profile(width):
     srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     swapped_profile = (
         srgb_profile.replace(b"rXYZ", b"?XYZ").replace(b"bXYZ", b"rXYZ").replace(b"?XYZ", b"bXYZ")
     )
-    content = encode_image(Image.new("RGB", (8, 8), "blue"), "PNG", icc_profile=swapped_profile)
+    source = Image.new("RGB", (width, 16), "blue")
+    content = encode_image(source, "PNG", icc_profile=swapped_profile)
 
     assert (await process_and_open(content)).getpixel((4, 4)) == RED
 
