@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from gilmoa.community.content import (
     build_visibility_filter,
+    check_rate_limit,
     find_retried_content,
     lock_visible_content,
 )
@@ -54,6 +55,7 @@ async def create_comment(
     if comment is not None:
         return comment
 
+    await check_rate_limit(session, Comment, user_id=author.id, now=now)
     comment = Comment(
         id=new_comment.id, post_id=post_id, user_id=author.id, body=new_comment.body, created_at=now
     )

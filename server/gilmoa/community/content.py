@@ -1,19 +1,26 @@
-"""Visibility, retries and deletion, which follow the same rules for posts and comments."""
+"""Visibility, retries, rate limits and deletion, for posts and comments alike."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gilmoa.community.blocks import select_blocked_user_ids
-from gilmoa.community.errors import ContentIdConflictError, ContentNotFoundError, NotAuthorError
-from gilmoa.community.models import Content
+from gilmoa.community.errors import (
+    ContentIdConflictError,
+    ContentNotFoundError,
+    ContentRateLimitError,
+    NotAuthorError,
+)
+from gilmoa.community.models import Comment, Content, Post
 from gilmoa.community.points import reverse_content_points
 from gilmoa.users.service import lock_user
 
 ContentT = TypeVar("ContentT", bound=Content)
+
+HOURLY_LIMITS: dict[type[Content], int] = {Post: 20, Comment: 60}
 
 
 def build_visibility_filter(content_class: type[Content], viewer_id: UUID) -> ColumnElement[bool]:
@@ -46,6 +53,19 @@ async def find_retried_content(
     if content is not None and content.user_id != user_id:
         raise ContentIdConflictError
     return content
+
+
+async def check_rate_limit(
+    session: AsyncSession, content_class: type[Content], *, user_id: UUID, now: datetime
+) -> None:
+    """Count the user's undeleted content of the last hour. The caller holds `lock_user`."""
+    result = await session.execute(
+        select(func.count()).where(
+            content_class.user_id == user_id, content_class.created_at > now - timedelta(hours=1)
+        )
+    )
+    if result.scalar_one() >= HOURLY_LIMITS[content_class]:
+        raise ContentRateLimitError(limit=HOURLY_LIMITS[content_class])
 
 
 async def delete_own_content(

@@ -28,6 +28,15 @@ class ContentIdConflictError(DomainError):
     )
 
 
+class ContentRateLimitError(DomainError):
+    status_code = 429
+    code = "content_rate_limited"
+    message = LocalizedText(
+        en="You've reached the limit of {limit} an hour. Try again a little later.",
+        ko="한 시간에 {limit}개까지 쓸 수 있어요. 잠시 후 다시 시도해 주세요.",
+    )
+
+
 class SelfTargetError(DomainError):
     status_code = 422
     code = "self_target"

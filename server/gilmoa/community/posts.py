@@ -13,6 +13,7 @@ from sqlalchemy.orm import joinedload, with_expression
 
 from gilmoa.community.content import (
     build_visibility_filter,
+    check_rate_limit,
     delete_own_content,
     find_retried_content,
     lock_visible_content,
@@ -84,6 +85,7 @@ async def create_post(
     await lock_user(session, user_id=user_id)
     if await find_retried_content(session, Post, content_id=new_post.id, user_id=user_id):
         return
+    await check_rate_limit(session, Post, user_id=user_id, now=now)
     directory = get_user_directory(settings, user_id=user_id)
     photo_ids = [await save_image(session, photo, directory=directory) for photo in new_post.photos]
     post = Post(

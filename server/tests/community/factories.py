@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 
@@ -10,6 +11,10 @@ async def send_post(account, *, photos=(), **fields):
 
 async def create_post(account, **fields):
     return (await send_post(account, **fields)).raise_for_status().json()
+
+
+async def create_posts(account, count):
+    return await asyncio.gather(*(create_post(account) for _ in range(count)))
 
 
 async def send_comment(account, post, **fields):

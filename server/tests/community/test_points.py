@@ -5,12 +5,8 @@ from gilmoa.clock import SEOUL
 from gilmoa.community.models import Comment, Post
 from gilmoa.community.moderation import hide_content, unhide_content
 from gilmoa.ledger.service import credit_points, debit_points
-from tests.community.factories import create_comment, create_post, list_bodies
+from tests.community.factories import create_comment, create_post, create_posts, list_bodies
 from tests.factories import build_point_change
-
-
-async def create_posts(account, count):
-    return await asyncio.gather(*(create_post(account) for _ in range(count)))
 
 
 async def test_fourth_post_of_a_day_publishes_without_points(author):
