@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createDefaultApiServer } from '../../test/apiServer';
 import { buildUser } from '../../test/apiServer/routes/auth';
 import { buildCoupon } from '../../test/apiServer/routes/rewards';
+import NativeModal from '../../test/NativeModal';
 import { advanceTime, renderApp } from '../../test/renderApp';
 
 async function pressButton(name) {
@@ -72,6 +73,28 @@ it('signs out while offline', async () => {
 
   await pressButton('Sign out');
   await pressButton('Sign out');
+
+  expect(getPathname()).toBe('/welcome');
+});
+
+it('stays signed in until iOS has dismissed the sheet', async () => {
+  const { getPathname } = await renderApp('/my');
+  await pressButton('Sign out');
+  const dismissalSpy = jest.spyOn(NativeModal.prototype, 'componentDidUpdate').mockReturnValue();
+
+  await pressButton('Sign out');
+  dismissalSpy.mockRestore();
+
+  expect(getPathname()).toBe('/my');
+});
+
+it('signs out although back is pressed while the sheet closes', async () => {
+  const { getPathname } = await renderApp('/my');
+  await pressButton('Sign out');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  fireEvent(screen.getByText('Sign out?'), 'requestClose');
+  await advanceTime(1_000);
 
   expect(getPathname()).toBe('/welcome');
 });

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +25,7 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
-  /** Called after the closing animation. Navigate or open another sheet only from here. */
+  /** Called once the sheet is gone. Navigate or open another sheet only from here. */
   onClosed?: () => void;
   children?: ReactNode;
 }
@@ -29,19 +36,27 @@ export function Sheet({ isVisible, title, onClose, onClosed, children }: SheetPr
   const { common } = useLocale();
   const insets = useSafeAreaInsets();
   const animationMs = useIsReducedMotion() ? NO_ANIMATION_MS : durationMs.short;
+  // onModalHide fires before iOS has dismissed the view controller. Only iOS has onDismiss.
+  const closedProps = Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed };
+
+  // A second tap during the closing animation must not cancel what the first one confirmed.
+  function requestClose(): void {
+    if (isVisible) onClose();
+  }
+
   return (
     <Modal
+      {...closedProps}
       isVisible={isVisible}
       // The built-in backdrop is a TouchableWithoutFeedback, which React 19 warns about.
       customBackdrop={
         <Pressable
           aria-hidden
-          onPress={onClose}
+          onPress={requestClose}
           style={[styles.backdrop, { backgroundColor: colors.scrim }]}
         />
       }
-      onBackButtonPress={onClose}
-      onModalHide={onClosed}
+      onBackButtonPress={requestClose}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionOutTiming={NO_ANIMATION_MS}
@@ -52,7 +67,9 @@ export function Sheet({ isVisible, title, onClose, onClosed, children }: SheetPr
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
       >
-        <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
+        <View
+          style={[styles.sheet, !isVisible && styles.closing, { backgroundColor: colors.surface }]}
+        >
           <Row style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
@@ -82,6 +99,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  closing: { pointerEvents: 'none' },
   header: { paddingLeft: sizes.screenPadding, paddingRight: spacing.sm, paddingTop: spacing.md },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
