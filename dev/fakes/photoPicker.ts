@@ -35,6 +35,8 @@ export function createFakePhotoPicker(): FakePhotoPicker {
       if (!permissions.get()[source]) return [];
       return Array.from({ length: Math.min(PICK_COUNTS[source], maxCount) }, pickSamplePhoto);
     },
+    // The samples are bundled assets.
+    deletePhoto: async () => {},
     // A browser's FormData reads the blob, and React Native's reads its `uri`.
     createFormPart: async (uri) => Object.assign(await (await fetch(uri)).blob(), { uri }),
   };

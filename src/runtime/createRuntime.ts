@@ -11,6 +11,7 @@ import type { Tracker } from '../tracking/tracker';
 import { createQueryClient, restoreQueryCache } from './queryCache';
 import { createSession, type Session } from './session';
 import { startMessageDelivery } from './startMessageDelivery';
+import { startPhotoCleanup } from './startPhotoCleanup';
 import { startTracker } from './startTracker';
 
 /** The long-lived objects of the app. A headless start creates them without mounting React. */
@@ -80,5 +81,6 @@ export function createRuntime(services: Services): Runtime {
     clearAccountData,
   };
   startMessageDelivery(runtime);
+  startPhotoCleanup(runtime);
   return runtime;
 }

@@ -10,6 +10,8 @@ export interface PhotoPicker {
    * JPEG files. The result is empty if the user refuses or cancels.
    */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
+  /** Deletes the file at a URI from `pickPhotos`, unless the system has already purged it. */
+  deletePhoto(uri: string): Promise<void>;
   /** Returns the value that `FormData.append` needs to upload the photo at `uri`. */
   createFormPart(uri: string): Promise<Blob>;
 }

@@ -4,6 +4,11 @@ import * as ImagePicker from 'expo-image-picker';
 import { BLOCKED, DENIED, GRANTED, UNDETERMINED } from '../../../test/nativePermissions';
 import { createDevicePhotoPicker } from './photoPicker';
 
+const mockDeleteFile = jest.fn();
+
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ exists: uri !== 'purged', delete: () => mockDeleteFile(uri) })),
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-image-manipulator', () => ({
@@ -89,4 +94,18 @@ it('describes a photo as a JPEG file part', async () => {
     name: 'photo.jpg',
     type: 'image/jpeg',
   });
+});
+
+it("deletes the picker's copies and keeps the re-encoded files", async () => {
+  mockPickedAssets(['a', 'b']);
+
+  await picker.pickPhotos('library', 1);
+
+  expect(mockDeleteFile.mock.calls).toEqual([['a'], ['b']]);
+});
+
+it('skips the deletion of a file that the system has purged', async () => {
+  await picker.deletePhoto('purged');
+
+  expect(mockDeleteFile).not.toHaveBeenCalled();
 });

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -43,6 +44,11 @@ async function convertToJpeg(uri: string): Promise<string> {
   return result.uri;
 }
 
+async function deletePhoto(uri: string): Promise<void> {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 export function createDevicePhotoPicker(): PhotoPicker {
   return {
     async listAvailableSources() {
@@ -55,14 +61,19 @@ export function createDevicePhotoPicker(): PhotoPicker {
     async pickPhotos(source, maxCount) {
       const { requestPermission, launch } = SOURCE_APIS[source];
       if (!(await requestPermission()).granted) return [];
-      const { assets } = await launch(maxCount);
+      const assets = (await launch(maxCount)).assets ?? [];
       const uris: string[] = [];
-      // Older Android pickers ignore `selectionLimit`. One photo is decoded at a time to save memory.
-      for (const asset of assets?.slice(0, maxCount) ?? []) {
-        uris.push(await convertToJpeg(asset.uri));
+      try {
+        // Older Android pickers ignore `selectionLimit`. Decoding in sequence saves memory.
+        for (const asset of assets.slice(0, maxCount)) uris.push(await convertToJpeg(asset.uri));
+      } finally {
+        // The picker's copies in the app's cache still have their EXIF location.
+        await Promise.allSettled(assets.map((asset) => deletePhoto(asset.uri)));
       }
       return uris;
     },
+
+    deletePhoto,
 
     // React Native's FormData reads a file from this descriptor, which the DOM types do not know.
     createFormPart: async (uri) =>
