@@ -8,6 +8,7 @@ import { deviceLanguageAtom, languageAtom } from '../state/settings';
 import { codeRequestAtom } from '../state/signIn';
 import { clearStoredAtoms, restoreStoredAtoms, type Store } from '../state/storedAtoms';
 import type { Tracker } from '../tracking/tracker';
+import { handleRefusedToken } from './accountDeletion';
 import { createQueryClient, restoreQueryCache } from './queryCache';
 import { createSession, type Session } from './session';
 import { startMessageDelivery } from './startMessageDelivery';
@@ -39,7 +40,7 @@ export function createRuntime(services: Services): Runtime {
     connectivity: services.connectivity,
     getToken: async () => (await session.getCredentials())?.token ?? null,
     getLanguage: () => store.get(languageAtom),
-    onTokenRefused: (token) => void session.discardToken(token).catch(console.error),
+    onTokenRefused: (token) => void handleRefusedToken(runtime, token).catch(console.error),
   });
 
   const tracker = startTracker({ services, api, session, queryClient });
@@ -70,7 +71,7 @@ export function createRuntime(services: Services): Runtime {
   }
 
   const restoration = restoreState();
-  const runtime = {
+  const runtime: Runtime = {
     services,
     api,
     session,

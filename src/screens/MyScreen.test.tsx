@@ -1,10 +1,13 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createDefaultApiServer } from '../../test/apiServer';
-import { buildUser } from '../../test/apiServer/routes/auth';
+import { createDefaultApiServer, Refusal } from '../../test/apiServer';
+import { buildUser, TEST_CREDENTIALS } from '../../test/apiServer/routes/auth';
 import { buildCoupon } from '../../test/apiServer/routes/rewards';
 import NativeModal from '../../test/NativeModal';
 import { advanceTime, renderApp } from '../../test/renderApp';
+import { bufferTrip, buildPendingTrip } from '../../test/tracking/pendingTrips';
+
+const UNAUTHENTICATED = new Refusal(401, 'unauthenticated', 'Please sign in again.');
 
 async function pressButton(name) {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
@@ -121,4 +124,70 @@ it('stays signed in when the deletion fails', async () => {
 
   expect(screen.getByText('The server failed.')).toBeOnTheScreen();
   expect(runtime.session.getState().status).toBe('signedIn');
+});
+
+describe('the unsent trips at account deletion', () => {
+  async function openDeletionSheet() {
+    const server = createDefaultApiServer();
+    server.refuse('post', '/trips/{id}/points');
+    const prepare = (runtime) => bufferTrip(runtime, buildPendingTrip());
+    const { runtime, services } = await renderApp('/my', { server, prepare });
+    await pressButton('Delete account');
+    const listTrips = () => services.trackBuffer.listTrips(TEST_CREDENTIALS.userId);
+    return { server, runtime, listTrips };
+  }
+
+  it('are deleted with the account', async () => {
+    const { server, listTrips } = await openDeletionSheet();
+    server.handle('delete', '/me', () => undefined);
+
+    await pressButton('Delete account');
+
+    expect(await listTrips()).toHaveLength(0);
+  });
+
+  it('are deleted when the response is lost and the retry gets a 401', async () => {
+    const { server, listTrips } = await openDeletionSheet();
+    server.handle('delete', '/me', () => {
+      server.refuse('delete', '/me', UNAUTHENTICATED);
+      throw new Refusal(504, 'gateway_timeout', 'No response.');
+    });
+
+    await pressButton('Delete account');
+    await advanceTime(1_000);
+
+    expect(await listTrips()).toHaveLength(0);
+  });
+
+  it('are deleted when every response is lost and a later request gets a 401', async () => {
+    const { server, runtime, listTrips } = await openDeletionSheet();
+    server.refuse('delete', '/me', new Refusal(504, 'gateway_timeout', 'No response.'));
+    await pressButton('Delete account');
+    await advanceTime(3_000);
+    server.refuse('get', '/me', UNAUTHENTICATED);
+
+    void runtime.queryClient.invalidateQueries();
+    await advanceTime(0);
+
+    expect(await listTrips()).toHaveLength(0);
+  });
+
+  it('are kept when the deletion fails', async () => {
+    const { server, listTrips } = await openDeletionSheet();
+    server.refuse('delete', '/me');
+
+    await pressButton('Delete account');
+
+    expect(await listTrips()).toHaveLength(1);
+  });
+
+  it('are kept when the session had already expired', async () => {
+    const { server, listTrips } = await openDeletionSheet();
+    server.refuse('get', '/me', UNAUTHENTICATED);
+    server.refuse('delete', '/me', UNAUTHENTICATED);
+
+    await pressButton('Delete account');
+
+    expect(await listTrips()).toHaveLength(1);
+  });
 });

@@ -4,20 +4,20 @@ import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
+import { finishAccountDeletion } from '../../runtime/accountDeletion';
 import { Button, ConfirmSheet } from '../ui';
 import { LostRewards } from './LostRewards';
 
 export function DeleteAccountButton() {
   const { account } = useLocale();
-  const { session } = useRuntime();
-  const { showSuccess, showError } = useToast();
+  const runtime = useRuntime();
+  const { showError } = useToast();
   const deleteAccount = useDeleteAccount();
   const [isOpen, setIsOpen] = useState(false);
 
-  function finishDeletion(): void {
+  function handleClosed(): void {
     if (deleteAccount.isError) deleteAccount.reset();
-    if (!deleteAccount.isSuccess) return;
-    session.signOut().then(() => showSuccess(account.deleteDone), showError);
+    if (deleteAccount.isSuccess) finishAccountDeletion(runtime).catch(showError);
   }
 
   return (
@@ -37,7 +37,7 @@ export function DeleteAccountButton() {
         error={deleteAccount.error}
         onConfirm={() => deleteAccount.mutate()}
         onClose={() => setIsOpen(deleteAccount.isPending)}
-        onClosed={finishDeletion}
+        onClosed={handleClosed}
       >
         <LostRewards />
       </ConfirmSheet>
