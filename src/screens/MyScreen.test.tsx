@@ -114,6 +114,16 @@ it('names the points and coupons that deleting the account loses', async () => {
   expect(screen.getByText('Iced americano')).toBeOnTheScreen();
 });
 
+it('says that more coupons are lost than the first page holds', async () => {
+  const server = createDefaultApiServer();
+  server.handle('get', '/redemptions', () => ({ items: [buildCoupon()], nextCursor: 'next' }));
+  await renderApp('/my', { server });
+
+  await pressButton('Delete account');
+
+  expect(await screen.findByText('1+')).toBeOnTheScreen();
+});
+
 it('stays signed in when the deletion fails', async () => {
   const server = createDefaultApiServer();
   server.refuse('delete', '/me');

@@ -13,6 +13,7 @@ export function LostRewards() {
   const userQuery = useCurrentUser();
   const couponsQuery = useCoupons('active');
   const coupons = listPagedItems(couponsQuery.data);
+  const couponCountText = formatNumber(coupons.length) + (couponsQuery.hasNextPage ? '+' : '');
 
   if (!userQuery.data || !couponsQuery.data) {
     const error = userQuery.error ?? couponsQuery.error;
@@ -29,7 +30,7 @@ export function LostRewards() {
         icon="ticket-outline"
         title={account.lostCoupons}
         subtitle={[...new Set(coupons.map(({ item }) => item.title))].join(' · ')}
-        trailing={<Text variant="bodyStrong">{formatNumber(coupons.length)}</Text>}
+        trailing={<Text variant="bodyStrong">{couponCountText}</Text>}
       />
     </ListGroup>
   );
