@@ -50,6 +50,14 @@ it('switches the language at once', async () => {
   expect(screen.getByText('친구 초대')).toBeOnTheScreen();
 });
 
+it('warns that a reset resumes paused tracking', async () => {
+  await renderApp('/my', { prepare: ({ tracker }) => tracker.setPaused(true) });
+
+  await pressButton(/Reset app data/);
+
+  expect(screen.getByText('Paused tracking will start again')).toBeOnTheScreen();
+});
+
 it('revokes the session at sign-out', async () => {
   const { server } = await renderApp('/my');
 

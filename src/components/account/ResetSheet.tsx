@@ -13,6 +13,7 @@ export function ResetSheet({ flow }: ResetSheetProps) {
   const isOnline = useIsOnline();
   const unsentTripCount = useTrackerSnapshot((snapshot) => snapshot.pendingTrips.length);
   const isRecording = useTrackerSnapshot((snapshot) => snapshot.state.status === 'recording');
+  const isPaused = useTrackerSnapshot((snapshot) => snapshot.isPaused);
 
   function renderUploadResult() {
     if (flow.isUploading)
@@ -35,6 +36,9 @@ export function ResetSheet({ flow }: ResetSheetProps) {
     >
       {renderUploadResult()}
       {isRecording && <Notice icon="warning" color="caution" title={account.resetRecording} />}
+      {isPaused && (
+        <Notice icon="play-circle-outline" color="caution" title={account.resetResumes} />
+      )}
       {!isOnline && (
         <Notice
           icon="cloud-offline-outline"

@@ -33,6 +33,7 @@ export const account = {
   resetUnsent: (count: number) =>
     count === 1 ? '1 unsent trip will be deleted' : `${count} unsent trips will be deleted`,
   resetRecording: 'The trip in progress will be deleted',
+  resetResumes: 'Paused tracking will start again',
   resetOffline: 'Trips and coupons come back once you’re online.',
   resetConfirm: 'Reset',
   resetDone: 'App data was reset',

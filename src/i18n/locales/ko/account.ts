@@ -33,6 +33,7 @@ export const account: Locale['account'] = {
   resetNothingLost: '모든 이동을 보냈어요',
   resetUnsent: (count) => `보내지 못한 이동 ${count}건이 삭제돼요`,
   resetRecording: '기록 중인 이동이 삭제돼요',
+  resetResumes: '일시정지한 기록이 다시 시작돼요',
   resetOffline: '이동 기록과 쿠폰은 인터넷에 연결되면 다시 보여요.',
   resetConfirm: '초기화',
   resetDone: '앱 데이터를 초기화했어요',
