@@ -2,9 +2,10 @@ import type { ApiClient } from './client';
 import type { Page, Schemas } from './types';
 
 export type Ticket = Schemas['TicketResponse'];
+export type NewTicket = Schemas['TicketRequest'];
 export type Diagnostics = Schemas['Diagnostics'];
 
-export function createTicket(api: ApiClient, body: Schemas['TicketRequest']): Promise<Ticket> {
+export function createTicket(api: ApiClient, body: NewTicket): Promise<Ticket> {
   return api.post('/support', { body });
 }
 

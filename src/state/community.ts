@@ -1,18 +1,10 @@
 import { atom } from 'jotai';
 
 import type { Topic } from '../api/community';
+import type { Draft } from './draft';
 import { createStoredAtom } from './storedAtoms';
 
 export type FeedTopic = Topic | 'all';
-
-export interface Draft {
-  body: string;
-  /**
-   * Assigned when the draft is sent and dropped when it is edited, so that a retry cannot publish
-   * twice and an edit is never mistaken for a retry.
-   */
-  id?: string;
-}
 
 export interface PostDraft extends Draft {
   /** Unset until the user chooses one. */

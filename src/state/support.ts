@@ -1,3 +1,4 @@
+import { EMPTY_DRAFT } from './draft';
 import { createStoredAtom } from './storedAtoms';
 
-export const supportDraftAtom = createStoredAtom('account', 'supportDraft', '');
+export const supportDraftAtom = createStoredAtom('account', 'ticketDraft', EMPTY_DRAFT);

@@ -3,13 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useAtomValue } from 'jotai';
 
 import { createComment, MAX_COMMENT_LENGTH } from '../../api/community';
-import { commentDraftsAtom, type Draft } from '../../state/community';
+import { commentDraftsAtom } from '../../state/community';
+import { EMPTY_DRAFT, type Draft } from '../../state/draft';
 import { countCharacters } from '../../utils/countCharacters';
 import { useLocale } from '../useLocale';
 import { useRuntime } from '../useRuntime';
 import { useAnnouncePublished } from './useAnnouncePublished';
-
-const EMPTY_DRAFT: Draft = { body: '' };
 
 interface CommentComposerState {
   body: string;

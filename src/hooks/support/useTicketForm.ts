@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
 import { useAtom } from 'jotai';
-import { useState } from 'react';
 
-import { createTicket, type Diagnostics } from '../../api/support';
+import { createTicket, type Diagnostics, type NewTicket } from '../../api/support';
+import { EMPTY_DRAFT } from '../../state/draft';
 import { supportDraftAtom } from '../../state/support';
 import { useLocale } from '../useLocale';
 import { useRuntime } from '../useRuntime';
@@ -20,35 +20,36 @@ interface TicketForm {
 }
 
 export function useTicketForm(): TicketForm {
-  const { api, queryClient } = useRuntime();
+  const { api, queryClient, store } = useRuntime();
   const { support } = useLocale();
   const { showSuccess } = useToast();
   const router = useRouter();
-  const [description, setDraft] = useAtom(supportDraftAtom);
-  // One id per text, so that sending the same text again creates no second ticket.
-  const [id, setId] = useState(randomUUID);
+  const [draft, setDraft] = useAtom(supportDraftAtom);
 
   const mutation = useMutation({
-    mutationFn: (diagnostics: Diagnostics) =>
-      createTicket(api, { id, body: description, diagnostics }),
-    onSuccess: () => {
-      setDraft('');
+    mutationFn: (newTicket: NewTicket) => createTicket(api, newTicket),
+    onSuccess: (ticket) => {
+      // What was typed while the request ran must be kept.
+      if (store.get(supportDraftAtom).id === ticket.id) setDraft(EMPTY_DRAFT);
       void queryClient.invalidateQueries({ queryKey: TICKETS_KEY });
       showSuccess(support.sent);
     },
   });
 
+  function submit(diagnostics: Diagnostics): void {
+    const sentDraft = { ...draft, id: draft.id ?? randomUUID() };
+    setDraft(sentDraft);
+    mutation.mutate(
+      { ...sentDraft, diagnostics },
+      { onSuccess: (ticket) => router.replace(`/support/${ticket.id}`) },
+    );
+  }
+
   return {
-    description,
-    setDescription(text) {
-      setDraft(text);
-      setId(randomUUID());
-    },
+    description: draft.body,
+    setDescription: (body) => setDraft({ body }),
     isSubmitting: mutation.isPending,
     error: mutation.error,
-    submit: (diagnostics) =>
-      mutation.mutate(diagnostics, {
-        onSuccess: (ticket) => router.replace(`/support/${ticket.id}`),
-      }),
+    submit,
   };
 }
