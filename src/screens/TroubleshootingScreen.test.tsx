@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createDefaultApiServer } from '../../test/apiServer';
 import { renderApp } from '../../test/renderApp';
+import { bufferTrip, buildPendingTrip } from '../../test/tracking/pendingTrips';
 
 it('lists location, restart, reset and support in that order', async () => {
   await renderApp('/troubleshooting');
@@ -41,4 +42,14 @@ it('reports a server that does not answer although the phone is online', async (
   await renderApp('/troubleshooting', { server });
 
   expect(await screen.findByText("Can't reach Gilmoa")).toBeVisible();
+});
+
+it('opens the Trips tab for a trip that cannot be sent again', async () => {
+  const { getPathname } = await renderApp('/troubleshooting', {
+    prepare: (runtime) => bufferTrip(runtime, buildPendingTrip({ refusalMessage: 'Too long.' })),
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'View: Unsent trips' }));
+
+  expect(getPathname()).toBe('/trips');
 });

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import type { Diagnostics } from '../../api/support';
 import { fetchCurrentUser } from '../../api/users';
 import { DAY_MS, MINUTE_MS } from '../../utils/time';
+import { useTrackerSnapshot } from '../tracking/useTrackerSnapshot';
 import { useLocale } from '../useLocale';
 import { useNow } from '../useNow';
 import { useRuntime } from '../useRuntime';
@@ -26,6 +27,10 @@ export function useLiveChecks(diagnostics: Diagnostics): LiveCheck[] {
   const router = useRouter();
   const texts = useDiagnosticTexts(diagnostics);
   const nowMs = useNow(MINUTE_MS);
+  // A trip that the server refused is never sent again; the Trips tab gives the reason.
+  const hasTripToSend = useTrackerSnapshot(({ pendingTrips }) =>
+    pendingTrips.some((trip) => trip.refusalMessage === null),
+  );
   const refresh = useMutation({ mutationFn: () => tracker.refresh() });
   const upload = useMutation({ mutationFn: () => tracker.uploadPendingTrips() });
   const ping = useMutation({ mutationFn: () => fetchCurrentUser(api) });
@@ -36,6 +41,12 @@ export function useLiveChecks(diagnostics: Diagnostics): LiveCheck[] {
 
   const openPermissions = { label: support.fix, onPress: () => router.push('/permissions') };
   const resumeTracking = { label: support.resume, onPress: () => void tracker.setPaused(false) };
+  const sendTrips = {
+    label: support.sendNow,
+    onPress: () => upload.mutate(),
+    isLoading: upload.isPending,
+  };
+  const openTrips = { label: support.view, onPress: () => router.dismissTo('/trips') };
   return [
     {
       name: 'location',
@@ -70,7 +81,7 @@ export function useLiveChecks(diagnostics: Diagnostics): LiveCheck[] {
       name: 'unsentTrips',
       text: texts.unsentTrips,
       isPassing: diagnostics.unsentTripCount === 0,
-      fix: { label: support.sendNow, onPress: () => upload.mutate(), isLoading: upload.isPending },
+      fix: hasTripToSend ? sendTrips : openTrips,
     },
     {
       name: 'connection',

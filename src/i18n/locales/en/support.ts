@@ -32,6 +32,7 @@ export const support = {
   fix: 'Fix',
   resume: 'Resume',
   sendNow: 'Send',
+  view: 'View',
   recheck: 'Check',
   stepsTitle: 'Trips or points missing?',
   steps: {

@@ -34,6 +34,7 @@ export const support: Locale['support'] = {
   fix: '해결',
   resume: '재개',
   sendNow: '보내기',
+  view: '보기',
   recheck: '확인',
   stepsTitle: '이동이나 포인트가 빠졌나요?',
   steps: {
