@@ -21,7 +21,7 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:
-    'Tracking stops, and the coupons and parking pin saved on this phone are cleared. Your trips and points stay in your account.',
+    'Tracking stops, and the coupons, parking pin and drafts saved on this phone are cleared. Your trips and points stay in your account.',
   signOutUnsent: (count: number) =>
     `${count === 1 ? '1 unsent trip stays' : `${count} unsent trips stay`} on this phone until you sign in again.`,
   reset: 'Reset app data',

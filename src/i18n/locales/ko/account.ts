@@ -23,7 +23,7 @@ export const account: Locale['account'] = {
   signOut: '로그아웃',
   signOutTitle: '로그아웃할까요?',
   signOutMessage:
-    '이동 기록이 멈추고, 이 휴대폰에 저장된 쿠폰과 주차 위치가 지워져요. 이동 기록과 포인트는 계정에 그대로 남아요.',
+    '자동 기록이 멈추고, 이 휴대폰에 저장된 쿠폰, 주차 위치, 작성 중인 글이 지워져요. 지난 이동과 포인트는 계정에 그대로 남아요.',
   signOutUnsent: (count) => `보내지 못한 이동 ${count}건은 다시 로그인할 때까지 휴대폰에 보관돼요.`,
   reset: '앱 데이터 초기화',
   resetTitle: '앱 데이터를 초기화할까요?',
