@@ -45,7 +45,7 @@ export const legal = {
     sections: [
       {
         heading: 'What we store',
-        text: 'Your phone number and nickname, your trips and points, your coupons and quiz entries, what you post, and the messages you send to support.',
+        text: 'Your phone number and nickname, your trips, scores, last parking spot and points, your coupons and quiz entries, your posts, likes, reports and blocks, and your messages to support with their diagnostics. Notifications are kept for 90 days.',
       },
       {
         heading: 'Location and activity',
@@ -61,7 +61,7 @@ export const legal = {
       },
       {
         heading: 'What others see',
-        text: 'Other members see your nickname, posts and comments, never your phone number. Location and camera details are removed from photos. A friend whose invite code you used sees your nickname.',
+        text: 'Other members see your nickname, posts and comments, never your phone number. Location and camera details are removed from photos. Anyone who is given a photo’s link can open it until the post is deleted or hidden. A friend whose invite code you used sees your nickname.',
       },
       {
         heading: 'Who else is involved',
@@ -69,7 +69,7 @@ export const legal = {
       },
       {
         heading: 'Deleting your data',
-        text: 'Deleting a trip removes its route. Deleting your account removes your profile, trips, routes, parking spot, points, posts, comments, photos, support requests and sessions. Only a keyed hash of your phone number stays, so that one number cannot earn the invite bonus twice.',
+        text: 'Deleting a trip removes its route; its times, distance and base points stay, so that it is not paid twice. Deleting your account removes your profile, trips, routes, parking spot, points, posts, comments, photos, support requests and sessions. Only a keyed hash of your phone number stays, so that one number cannot earn the invite bonus twice.',
       },
     ],
   },
