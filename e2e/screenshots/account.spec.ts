@@ -25,6 +25,9 @@ test('My and its sheets', async ({ page, phone, strings: { account, common } }) 
   await replayScenario(phone, 'drive');
   await captureSheet(account.reset, 'my-reset-unsent');
   await captureSheet(account.signOut, 'my-sign-out');
+
+  await page.getByRole('switch', { name: account.pauseTracking }).click();
+  await captureSheet(account.reset, 'my-reset-paused');
 });
 
 test('troubleshooting and support', async ({ page, phone, strings: { support } }) => {
@@ -37,6 +40,12 @@ test('troubleshooting and support', async ({ page, phone, strings: { support } }
   await phone.open('/support');
   await expect(phone.getText(support.diagnostics)).toBeVisible();
   await captureScreen(page, 'support-form');
+
+  await page.route('**/support', (route) => route.abort(), { times: 3 });
+  await page.getByRole('textbox', { name: support.descriptionLabel }).fill('A trip is missing.');
+  await phone.pressButton(support.send);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'support-form-failed');
 
   await phone.pressButton(support.myRequests);
   await expect(phone.getText(support.ticketStatuses.answered)).toBeVisible();

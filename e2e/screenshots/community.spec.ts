@@ -71,6 +71,9 @@ test('post, moderation and blocked users', async ({ page, phone, strings }) => {
   await captureScreen(page, 'community-photo-viewer');
   await phone.pressButton(strings.common.close);
 
+  await page.getByRole('textbox', { name: comments.label }).fill('Great view! '.repeat(43));
+  await captureScreen(page, 'community-comment-too-long');
+
   await page.getByRole('textbox', { name: comments.label }).fill('Adding this to my route!');
   await phone.pressButton(comments.send);
   await phone.pressButton(actions.comment.delete);
