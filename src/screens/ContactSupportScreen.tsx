@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { DiagnosticsCard } from '../components/support/DiagnosticsCard';
-import { Button, Screen, ScrollContent, Text, TextField } from '../components/ui';
+import { Button, ErrorText, Screen, ScrollContent, Text, TextField } from '../components/ui';
 import { useDiagnostics } from '../hooks/support/useDiagnostics';
 import { useTicketForm } from '../hooks/support/useTicketForm';
 import { useLocale } from '../hooks/useLocale';
@@ -35,6 +35,7 @@ export function ContactSupportScreen() {
       }
       footer={
         <>
+          <ErrorText error={form.error} />
           {disabledReason && (
             <Text variant="caption" align="center">
               {disabledReason}
@@ -55,7 +56,6 @@ export function ContactSupportScreen() {
           placeholder={support.descriptionPlaceholder}
           value={form.description}
           onChangeText={form.setDescription}
-          error={form.error}
           characterLimit={MAX_DESCRIPTION_LENGTH}
           multiline
         />
