@@ -21,7 +21,7 @@ async function renderFirstAccount() {
   const app = await renderApp('/parking', {
     server,
     prepare: async (runtime) => {
-      runtime.store.set(supportDraftAtom, 'private-draft');
+      runtime.store.set(supportDraftAtom, { body: 'private-draft' });
       await bufferTrip(runtime, buildPendingTrip());
     },
   });
