@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '../api/errors';
 import { ConsentRow } from '../components/auth/ConsentRow';
-import { Button, Column, Screen, ScrollContent, Text, TextField } from '../components/ui';
+import { Column, Screen, ScrollContent, SubmitButton, Text, TextField } from '../components/ui';
 import { useRequestCode } from '../hooks/auth/useRequestCode';
 import { useLocale } from '../hooks/useLocale';
 import { codeRequestAtom } from '../state/signIn';
@@ -39,24 +39,16 @@ export function SignInScreen() {
     });
   }
 
-  const disabledReason = getDisabledReason();
   return (
     <Screen
       title=""
       footer={
-        <>
-          {disabledReason && (
-            <Text variant="caption" align="center">
-              {disabledReason}
-            </Text>
-          )}
-          <Button
-            label={auth.sendCode}
-            isDisabled={disabledReason !== null}
-            isLoading={requestCode.isPending}
-            onPress={sendCode}
-          />
-        </>
+        <SubmitButton
+          label={auth.sendCode}
+          disabledReason={getDisabledReason()}
+          isLoading={requestCode.isPending}
+          onPress={sendCode}
+        />
       }
     >
       <ScrollContent style={styles.content}>
