@@ -16,7 +16,8 @@ from gilmoa.pagination import DEFAULT_PAGE_SIZE, PageRequest, fetch_page
 from gilmoa.quiz.models import Quiz
 from gilmoa.quiz.scheduling import has_started, list_quizzes
 from gilmoa.rewards.catalog import list_items
-from gilmoa.rewards.models import CatalogItem, Redemption
+from gilmoa.rewards.coupons import count_unsettled_redemptions_by_item
+from gilmoa.rewards.models import CatalogItem
 from gilmoa.rewards.partner_codes import count_free_codes_by_item
 from gilmoa.support.models import SupportTicket, TicketStatus
 from gilmoa.traffic.models import TrafficAggregation, TrafficSpeed
@@ -71,12 +72,7 @@ async def load_overview(session: AsyncSession, *, now: datetime) -> Overview:
 
 async def load_supplies(session: AsyncSession, items: Sequence[CatalogItem]) -> list[ItemSupply]:
     free_counts = await count_free_codes_by_item(session)
-    pending_rows = await session.execute(
-        select(Redemption.item_id, func.count())
-        .where(Redemption.settled_at.is_(None))
-        .group_by(Redemption.item_id)
-    )
-    pending_counts = {item_id: count for item_id, count in pending_rows}  # noqa: C416
+    pending_counts = await count_unsettled_redemptions_by_item(session)
     return [
         ItemSupply(item, free_counts.get(item.id, 0), pending_counts.get(item.id, 0))
         for item in items
