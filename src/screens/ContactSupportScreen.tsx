@@ -1,7 +1,14 @@
 import { useRouter } from 'expo-router';
 
 import { DiagnosticsCard } from '../components/support/DiagnosticsCard';
-import { Button, ErrorText, Screen, ScrollContent, Text, TextField } from '../components/ui';
+import {
+  Button,
+  ErrorText,
+  Screen,
+  ScrollContent,
+  SubmitButton,
+  TextField,
+} from '../components/ui';
 import { useDiagnostics } from '../hooks/support/useDiagnostics';
 import { useTicketForm } from '../hooks/support/useTicketForm';
 import { useLocale } from '../hooks/useLocale';
@@ -21,7 +28,6 @@ export function ContactSupportScreen() {
     return characterCount > MAX_DESCRIPTION_LENGTH ? support.descriptionTooLong : null;
   }
 
-  const disabledReason = getDisabledReason();
   return (
     <Screen
       title={support.contact}
@@ -36,14 +42,9 @@ export function ContactSupportScreen() {
       footer={
         <>
           <ErrorText error={form.error} />
-          {disabledReason && (
-            <Text variant="caption" align="center">
-              {disabledReason}
-            </Text>
-          )}
-          <Button
+          <SubmitButton
             label={support.send}
-            isDisabled={disabledReason !== null}
+            disabledReason={getDisabledReason()}
             isLoading={form.isSubmitting}
             onPress={() => diagnostics && form.submit(diagnostics)}
           />
