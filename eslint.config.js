@@ -15,6 +15,11 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'server/', 'src/api/schema.d.ts', 'test-results/'] },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['index.ts', 'app/**', 'src/**', 'modules/**'],
     ignores: ['**/*.test.*'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS] }] },

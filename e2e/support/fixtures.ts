@@ -23,12 +23,11 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   apiUrl: async ({}, provide) => {
-    const { E2E_TEMPLATE_NAME, E2E_MEDIA_DIRECTORY } = process.env;
     const server = await startPythonServer([
       'dev.e2e',
       'serve-copy',
-      E2E_TEMPLATE_NAME,
-      E2E_MEDIA_DIRECTORY,
+      process.env.E2E_TEMPLATE_NAME,
+      process.env.E2E_MEDIA_DIRECTORY,
     ]);
     await provide(server.url);
     await server.stop();
