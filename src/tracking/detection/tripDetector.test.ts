@@ -1,21 +1,5 @@
-import { createRecordingBuilder } from '../../../dev/replay/createRecordingBuilder';
 import { detectTrips } from '../../../dev/replay/detectTrips';
-
-const START_MS = Date.parse('2025-03-03T00:00:00Z');
-
-const beginRecording = () => createRecordingBuilder(START_MS).stand(5);
-const beginDrive = () => beginRecording().setActivity('inVehicle').stand(1).move(36, 200);
-
-/** Returns the trips with their times in seconds after `START_MS`. */
-async function listTrips(builder) {
-  const { trips } = await detectTrips(builder.build());
-  return trips.map((trip) => ({
-    ...trip,
-    startS: (trip.startMs - START_MS) / 1000,
-    endS: (trip.endMs - START_MS) / 1000,
-    distanceM: Math.round(trip.distanceKm * 1000),
-  }));
-}
+import { beginDrive, beginRecording, listTrips, START_MS } from '../../../test/tracking/recordings';
 
 describe('trip start', () => {
   it('starts after 60 s in a vehicle, even below 15 km/h', async () => {
@@ -153,136 +137,6 @@ describe('trip end', () => {
   });
 });
 
-describe('signal loss', () => {
-  it('continues across a gap that implies more than 10 km/h', async () => {
-    const builder = beginDrive().loseSignal(600, 8000).move(36, 100).stand(200);
-
-    expect(await listTrips(builder)).toMatchObject([{ distanceM: 11_000 }]);
-  });
-
-  it('ends before a gap that implies less than 10 km/h', async () => {
-    const builder = beginDrive().setActivity('stationary').loseSignal(900, 400).stand(200);
-
-    expect(await listTrips(builder)).toMatchObject([{ endS: 206, distanceM: 2000 }]);
-  });
-
-  it('closes a trip at its last moving fix after 60 minutes of silence', async () => {
-    const builder = beginDrive().loseSignal(3700, 50_000).stand(200);
-
-    expect(await listTrips(builder)).toMatchObject([{ endS: 206, distanceM: 2000 }]);
-  });
-
-  it('records a ride that has fixes only before and after it', async () => {
-    const builder = beginRecording().loseSignal(1200, 9000).stand(200);
-
-    expect(await listTrips(builder)).toMatchObject([{ startS: 1, endS: 1207, distanceM: 9000 }]);
-  });
-
-  it('records a short underground ride whose waiting time lowers the average speed', async () => {
-    const builder = beginRecording().loseSignal(300, 0).setActivity('inVehicle');
-    builder.loseSignal(120, 1200).setActivity('walking').loseSignal(240, 0).move(4, 100);
-
-    expect(await listTrips(builder)).toMatchObject([{ startS: 1, endS: 666 }]);
-  });
-
-  it('starts a ride at an idle fix that is accurate to 200 m', async () => {
-    const builder = createRecordingBuilder(START_MS).stand(1, { accuracyM: 150 });
-
-    const trips = await listTrips(builder.loseSignal(600, 6000).stand(200));
-
-    expect(trips).toMatchObject([{ startS: 1, distanceM: 6000 }]);
-  });
-
-  it('extends a ride that begins among coarse fixes to the last precise fix', async () => {
-    const builder = beginRecording()
-      .loseSignal(100, 0)
-      .move(9, 300, { speedKmh: null, accuracyM: 150 });
-
-    const trips = await listTrips(builder.move(36, 200).stand(200));
-
-    expect(trips).toMatchObject([{ startS: 1, distanceM: 2750 }]);
-  });
-
-  it('stays one trip through a stretch of coarse fixes', async () => {
-    const builder = beginDrive().move(36, 400, { speedKmh: 0, accuracyM: 120 });
-
-    expect(await listTrips(builder.move(36, 50).stand(200))).toMatchObject([{ distanceM: 6500 }]);
-  });
-});
-
-describe('bad fixes', () => {
-  it('drops fixes with an accuracy worse than 50 m', async () => {
-    const [trip] = await listTrips(beginDrive().move(36, 20, { accuracyM: 51 }).move(36, 10));
-
-    expect(trip.trackPoints).toHaveLength(211);
-  });
-
-  it('drops an outlier during a drive', async () => {
-    const builder = beginDrive().stand(200);
-    builder.build().fixes[100].lon += 0.05;
-
-    expect(await listTrips(builder)).toMatchObject([{ distanceM: 2000 }]);
-  });
-
-  it('drops a run of outliers at the end of a long gap', async () => {
-    const builder = beginDrive().loseSignal(240, 32_400).stand(20).loseSignal(0, -30_000);
-
-    expect(await listTrips(builder.move(36, 100).stand(200))).toMatchObject([{ distanceM: 5400 }]);
-  });
-
-  it('keeps both sides of a lasting jump as separate trips', async () => {
-    const builder = beginDrive().loseSignal(1, 100_000).move(36, 400).stand(200);
-
-    expect(await listTrips(builder)).toMatchObject([{ distanceM: 2000 }, { distanceM: 2190 }]);
-  });
-
-  it('starts no trip on an outlier after a long rest', async () => {
-    const builder = beginRecording().loseSignal(300, 3000).stand(1).loseSignal(150, -3000);
-
-    expect(await listTrips(builder.stand(200))).toEqual([]);
-  });
-
-  it('starts no trip when an indoor position alternates between two places', async () => {
-    const builder = beginRecording();
-    for (let index = 0; index < 3; index += 1) {
-      builder.loseSignal(20, 450).stand(60).loseSignal(20, -450).stand(60);
-    }
-
-    expect(await listTrips(builder.stand(200))).toEqual([]);
-  });
-
-  it('drops repeated timestamps', async () => {
-    const recording = beginDrive().build();
-
-    const { trips } = await detectTrips({
-      ...recording,
-      fixes: [...recording.fixes, ...recording.fixes],
-    });
-
-    expect(trips[0].trackPoints).toHaveLength(201);
-  });
-
-  it.each([-1, 0, NaN])('uploads a speed of %d in mid-drive as null', async (speedKmh) => {
-    const [trip] = await listTrips(beginDrive().move(36, 1, { speedKmh }).move(36, 10));
-
-    expect(trip.trackPoints.slice(200, 203).map((point) => point.speedKmh)).toEqual([36, null, 36]);
-  });
-
-  it('keeps the zero speed of a real hard stop', async () => {
-    const [trip] = await listTrips(beginDrive().accelerateTo(16).stand(200));
-
-    expect(trip.trackPoints.slice(-2).map((point) => point.speedKmh)).toEqual([16, 0]);
-  });
-
-  it('records a drive whose fixes have no speed', async () => {
-    const builder = beginRecording().move(36, 300, { speedKmh: null });
-
-    const trips = await listTrips(builder.stand(200, { speedKmh: null }));
-
-    expect(trips).toMatchObject([{ distanceM: 3000 }]);
-  });
-});
-
 describe('cycling', () => {
   it('is not dominant after a brief signal on a ride without any other', async () => {
     const builder = beginRecording().move(20, 300).setActivity('cycling').move(20, 30);
@@ -295,11 +149,14 @@ describe('cycling', () => {
   it.each([
     [200, 100, true],
     [100, 200, false],
-  ])('after %d s cycling and %d s in a vehicle is dominant: %s', async (cyclingS, ridingS, is) => {
-    const builder = beginRecording().setActivity('cycling').move(20, cyclingS);
+  ])(
+    'after %d s cycling and %d s in a vehicle is dominant: %s',
+    async (cyclingS, ridingS, expected) => {
+      const builder = beginRecording().setActivity('cycling').move(20, cyclingS);
 
-    const trips = await listTrips(builder.setActivity('inVehicle').move(20, ridingS).stand(200));
+      const trips = await listTrips(builder.setActivity('inVehicle').move(20, ridingS).stand(200));
 
-    expect(trips).toMatchObject([{ isCyclingDominant: is }]);
-  });
+      expect(trips).toMatchObject([{ isCyclingDominant: expected }]);
+    },
+  );
 });
