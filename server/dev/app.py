@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from pathlib import Path
+from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
@@ -18,7 +19,7 @@ from dev.seed.steps import seed_database
 from dev.seed.users import COMMUTER_PHONE, EMPTY_ACCOUNT_PHONE
 from gilmoa.config import Secret, Settings
 from gilmoa.context import AppContext, Dependencies
-from gilmoa.main import create_app
+from gilmoa.main import SHUTDOWN_TIMEOUT_S, create_app
 from gilmoa.worker import create_scheduler
 
 
@@ -28,6 +29,16 @@ class DevSettings(Settings):
     phone_hash_secret: Secret = SecretStr("development-only-phone-hash-secret-value")
     media_directory: Path = Path(__file__).parent.parent / ".media"
     sms_hourly_limit_per_address: int = 10_000
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Shut down gracefully, however many signals arrive.
+
+        One Ctrl-C arrives from the terminal and again from each parent process that forwards it,
+        and uvicorn aborts with a traceback on the second SIGINT.
+        """
+        self.should_exit = True
 
 
 def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
@@ -60,8 +71,14 @@ async def serve_dev_app(settings: Settings, *, start_time: datetime | None = Non
     create_scheduler(context, DEV_JOBS).start()
 
     print_startup_message(settings)
-    config = uvicorn.Config(app, host=settings.host, port=settings.port, log_level="warning")
-    await uvicorn.Server(config).serve()
+    config = uvicorn.Config(
+        app,
+        host=settings.host,
+        port=settings.port,
+        log_level="warning",
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+    )
+    await DevServer(config).serve()
 
 
 def print_startup_message(settings: Settings) -> None:
