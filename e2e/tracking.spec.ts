@@ -7,20 +7,18 @@ test.beforeEach(async ({ phone, strings }) => {
   await expect(phone.getText(strings.trips.empty)).toBeVisible();
 });
 
-test('a 5 km drive appears as a scored car trip with points', async ({ phone, page }) => {
+test('a 5 km drive appears as a scored car trip with points, and the pin is at its end', async ({
+  phone,
+  page,
+  strings,
+}) => {
   await phone.pressButton('Open dev panel');
   await phone.pressButton('5 km drive');
 
   const row = page.getByRole('button', { name: /5\.0 km ·/ });
   await expect(row).toContainText('Safety 100');
   await expect(row).toContainText('+5 P');
-});
-
-test('the parking pin is at the end point of a drive', async ({ phone, page, strings }) => {
-  await replayScenario(phone, 'drive');
-
   await phone.open('/parking');
-
   await expect(page.getByRole('img', { name: strings.trips.parking.pin })).toBeVisible();
   expect((await phone.fetchJson('/parking')).spot).toMatchObject({
     lat: expect.closeTo(37.53468, 4),
