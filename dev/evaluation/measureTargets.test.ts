@@ -24,46 +24,49 @@ function createTrip(fixCount, overrides = {}) {
   };
 }
 
-function measure(legs, trips) {
+function measureTrack(legs, trips) {
   return measureTargets([{ trackName: 'track', fixes, legs, trips, activeSamplingRatio: 1 }]);
 }
 
 it('counts a leg without a trip as missed', () => {
-  expect(measure([createLeg('BUS')], []).detectedLegs).toEqual({ count: 0, total: 1 });
+  expect(measureTrack([createLeg('BUS')], []).detectedLegs).toEqual({ count: 0, total: 1 });
 });
 
 it('leaves out a leg that the recording covers only in part', () => {
-  expect(measure([createLeg('BUS', { complete: false })], []).detectedLegs.total).toBe(0);
+  expect(measureTrack([createLeg('BUS', { complete: false })], []).detectedLegs.total).toBe(0);
 });
 
 it.each([
   [190, 0],
   [210, 1],
 ])('counts %d of 400 fixes as %d half-recorded legs', (fixCount, expectedCount) => {
-  const { halfRecordedLegs } = measure([createLeg('BUS')], [createTrip(fixCount)]);
+  const { halfRecordedLegs } = measureTrack([createLeg('BUS')], [createTrip(fixCount)]);
 
   expect(halfRecordedLegs.count).toBe(expectedCount);
 });
 
 it('counts a trip during a walk as false', () => {
-  expect(measure([createLeg('WALKING')], [createTrip(400)]).falseTripCount).toBe(1);
+  expect(measureTrack([createLeg('WALKING')], [createTrip(400)]).falseTripCount).toBe(1);
 });
 
 it('measures the distance and parking errors of a car trip that ends early', () => {
-  const measurements = measure([createLeg('CAR')], [createTrip(380)]);
+  const measurements = measureTrack([createLeg('CAR')], [createTrip(380)]);
 
   expect(measurements.medianCarDistanceError).toBeCloseTo(0.05);
   expect(measurements.medianParkingErrorM).toBeCloseTo(200);
 });
 
 it('counts a bus ride scored as a car trip as the wrong mode', () => {
-  const { rightModeLegs } = measure([createLeg('BUS')], [createTrip(400)]);
+  const { rightModeLegs } = measureTrack([createLeg('BUS')], [createTrip(400)]);
 
   expect(rightModeLegs).toEqual({ count: 0, total: 1 });
 });
 
 it('counts a rejected trip', () => {
-  const { rejectedTrips } = measure([createLeg('CAR')], [createTrip(400, { isRejected: true })]);
+  const { rejectedTrips } = measureTrack(
+    [createLeg('CAR')],
+    [createTrip(400, { isRejected: true })],
+  );
 
   expect(rejectedTrips).toEqual({ count: 1, total: 1 });
 });

@@ -67,7 +67,7 @@ function findMinimum<Item>(items: Item[], getCost: (item: Item) => number): Item
   return [...items].sort((first, second) => getCost(first) - getCost(second))[0];
 }
 
-function sum(values: number[]): number {
+function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -78,17 +78,17 @@ function calculateLegDistanceKm(leg: Leg, points: TrackPoint[]): number {
     const overlapMs = calculateOverlapMs(leg, previous.timestampMs, point.timestampMs);
     return overlapMs > 0 ? calculateDistanceM(previous, point) : 0;
   });
-  return sum(distancesM) / 1000;
+  return sumValues(distancesM) / 1000;
 }
 
 function isHalfRecorded({ leg, fixes, trips }: LegResult): boolean {
-  const recordedKm = sum(trips.map((trip) => calculateLegDistanceKm(leg, trip.trackPoints)));
+  const recordedKm = sumValues(trips.map((trip) => calculateLegDistanceKm(leg, trip.trackPoints)));
   const expectedKm = leg.routeKm ?? calculateLegDistanceKm(leg, fixes.filter(isPrecise));
   return trips.length > 0 && recordedKm >= expectedKm / 2;
 }
 
 function calculateDistanceError({ leg, trips }: LegResult): number[] {
-  const scoredKm = sum(trips.map((trip) => trip.scoredDistanceKm));
+  const scoredKm = sumValues(trips.map((trip) => trip.scoredDistanceKm));
   return leg.routeKm ? [Math.abs(scoredKm - leg.routeKm) / leg.routeKm] : [];
 }
 
@@ -104,7 +104,7 @@ function hasRightMode({ leg, trips }: LegResult): boolean {
   return mainTrip?.mode === getExpectedMode(leg);
 }
 
-function overlaps(leg: Leg, trip: AssessedTrip): boolean {
+function hasTimeOverlap(leg: Leg, trip: AssessedTrip): boolean {
   return calculateOverlapMs(leg, trip.startMs, trip.endMs) > 0;
 }
 
@@ -116,14 +116,14 @@ function isStationaryTrack({ trackName }: TrackResult): boolean {
 function listFalseTrips(result: TrackResult): AssessedTrip[] {
   if (result.legs.length === 0 && !isStationaryTrack(result)) return [];
   const rides = result.legs.filter((leg) => getExpectedMode(leg) !== undefined);
-  return result.trips.filter((trip) => !rides.some((leg) => overlaps(leg, trip)));
+  return result.trips.filter((trip) => !rides.some((leg) => hasTimeOverlap(leg, trip)));
 }
 
 export function measureTargets(results: TrackResult[]): Measurements {
   const rides = results.flatMap(({ legs, fixes, trips }) =>
     legs
       .filter((leg) => leg.complete !== false && getExpectedMode(leg) !== undefined)
-      .map((leg) => ({ leg, fixes, trips: trips.filter((trip) => overlaps(leg, trip)) })),
+      .map((leg) => ({ leg, fixes, trips: trips.filter((trip) => hasTimeOverlap(leg, trip)) })),
   );
   const motorisedLegs = rides.filter(({ leg }) => isMotorised(leg));
   const carLegs = rides.filter(({ leg }) => getExpectedMode(leg) === 'car');

@@ -17,7 +17,7 @@ export function createDevClock(devServer: DevServer): DevClock {
   let lastOperation = Promise.resolve();
 
   // In order, so that a response with the old time cannot undo `setTime`.
-  function enqueue(requestServerTime: () => Promise<{ now: string }>): Promise<void> {
+  function enqueueRequest(requestServerTime: () => Promise<{ now: string }>): Promise<void> {
     const operation = lastOperation.then(async () => {
       const serverOffsetMs = Date.parse((await requestServerTime()).now) - Date.now();
       if (Math.abs(serverOffsetMs - offsetMs) > MIN_CORRECTION_MS) offsetMs = serverOffsetMs;
@@ -29,9 +29,9 @@ export function createDevClock(devServer: DevServer): DevClock {
   return {
     now: () => Date.now() + offsetMs,
     setTime: (timeMs) =>
-      enqueue(() =>
+      enqueueRequest(() =>
         devServer.request('put', '/dev/clock', { now: new Date(timeMs).toISOString() }),
       ),
-    synchronize: () => enqueue(() => devServer.request('get', '/dev/clock')),
+    synchronize: () => enqueueRequest(() => devServer.request('get', '/dev/clock')),
   };
 }

@@ -29,19 +29,19 @@ const SUBWAY_STATIONS: Coordinate[] = [
 const PARKED_DURATION_S = 185;
 const STATION_INTERVAL_S = 100;
 
-function pullAway(speedKmh: number): RecordingBuilder {
+function beginDrive(speedKmh: number): RecordingBuilder {
   return createRecordingBuilder(0, DRIVE_PATH)
     .setActivity('inVehicle')
     .stand(3)
     .accelerateTo(speedKmh);
 }
 
-function park(builder: RecordingBuilder): Recording {
+function finishDrive(builder: RecordingBuilder): Recording {
   return builder.accelerateTo(0).setActivity('stationary').stand(PARKED_DURATION_S).build();
 }
 
 function driveFirstHalf(): RecordingBuilder {
-  return pullAway(45).cruiseTo(1200).accelerateTo(0).stand(30).accelerateTo(60).cruiseTo(2500);
+  return beginDrive(45).cruiseTo(1200).accelerateTo(0).stand(30).accelerateTo(60).cruiseTo(2500);
 }
 
 function rideSubway(): Recording {
@@ -56,9 +56,9 @@ function rideSubway(): Recording {
 
 /** Synthetic recordings by name. The replayer shifts their times to now. */
 export const SCENARIOS = {
-  drive: () => park(driveFirstHalf().accelerateTo(50).cruiseTo(4940)),
-  shortMove: () => park(pullAway(12).cruiseTo(297)),
-  hardBrake: () => park(driveFirstHalf().move(40, 1).cruiseTo(4960)),
+  drive: () => finishDrive(driveFirstHalf().accelerateTo(50).cruiseTo(4940)),
+  shortMove: () => finishDrive(beginDrive(12).cruiseTo(297)),
+  hardBrake: () => finishDrive(driveFirstHalf().move(40, 1).cruiseTo(4960)),
   subwayRide: rideSubway,
   /** Ends in mid-drive, so the trip stays in progress. */
   unfinishedDrive: () => driveFirstHalf().build(),

@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-const INBOX_REQUEST = (url) => url.pathname === '/notifications';
+const isInboxUrl = (url) => url.pathname === '/notifications';
 
 test('inbox and settings', async ({ page, phone, strings }) => {
   const { notifications, common } = strings;
@@ -30,14 +30,12 @@ test('inbox and settings', async ({ page, phone, strings }) => {
 test('inbox and settings of a refusing user', async ({ page, phone, strings }) => {
   const { notifications, common } = strings;
   const permissions = { notifications: { status: 'denied', canAskAgain: false } };
-  await page.route(INBOX_REQUEST, (route) => route.fulfill({ status: 500 }));
+  await page.route(isInboxUrl, (route) => route.fulfill({ status: 500 }));
   await phone.openSignedIn('/inbox', { permissions });
   await expect(page.getByRole('button', { name: common.retry })).toBeVisible();
   await captureScreen(page, 'inbox-error');
 
-  await page.route(INBOX_REQUEST, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await page.route(isInboxUrl, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
   await phone.pressButton(notifications.markAllRead);
   await expect(phone.getText(notifications.emptyTitle)).toBeVisible();
   await captureScreen(page, 'inbox-empty');

@@ -3,7 +3,7 @@ import { connectSocket } from './socket';
 
 const CREDENTIALS = { token: 'secret', language: 'ko' };
 
-function connect() {
+function connectTestSocket() {
   const { transport, sockets } = createApiServer();
   const onMessage = jest.fn();
   const options = { path: '/socket', credentials: CREDENTIALS, maxReconnectDelayMs: 3_000 };
@@ -24,7 +24,7 @@ beforeEach(() => {
 afterEach(() => jest.mocked(Math.random).mockRestore());
 
 it('sends the credentials as the first message', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
 
   sockets[0].accept();
 
@@ -32,7 +32,7 @@ it('sends the credentials as the first message', () => {
 });
 
 it('doubles the reconnect delay up to the maximum', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
 
   const delaysMs = [1, 2, 3, 4].map(() => measureReconnectDelayMs(sockets));
 
@@ -40,7 +40,7 @@ it('doubles the reconnect delay up to the maximum', () => {
 });
 
 it('resets the reconnect delay after a message', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
   measureReconnectDelayMs(sockets);
 
   sockets[1].deliver({});
@@ -49,7 +49,7 @@ it('resets the reconnect delay after a message', () => {
 });
 
 it('does not reconnect after the token is refused', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
 
   sockets[0].close(4401);
   jest.runAllTimers();
@@ -58,7 +58,7 @@ it('does not reconnect after the token is refused', () => {
 });
 
 it('cancels a scheduled reconnect when closed', () => {
-  const { sockets, close } = connect();
+  const { sockets, close } = connectTestSocket();
   sockets[0].close(1006);
 
   close();
@@ -68,7 +68,7 @@ it('cancels a scheduled reconnect when closed', () => {
 });
 
 it('reports no message after it is closed', () => {
-  const { sockets, close, onMessage } = connect();
+  const { sockets, close, onMessage } = connectTestSocket();
 
   close();
   sockets[0].deliver({});

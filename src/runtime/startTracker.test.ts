@@ -19,16 +19,16 @@ async function startHeadless() {
   await runtime.restoration;
   await runtime.tracker.tick();
 
-  async function drive() {
+  async function replayDrive() {
     for (const entry of listEntries(SCENARIOS.drive())) await emitEntry(services, entry);
   }
-  return { server, services, runtime, drive };
+  return { server, services, runtime, replayDrive };
 }
 
 it('records and uploads a trip without React', async () => {
-  const { server, drive } = await startHeadless();
+  const { server, replayDrive } = await startHeadless();
 
-  await drive();
+  await replayDrive();
 
   expect(server.listRequests('post', '/trips/{id}/finish')).toMatchObject([
     { body: { batchCount: 1, isCyclingDominant: false } },
@@ -36,19 +36,19 @@ it('records and uploads a trip without React', async () => {
 });
 
 it('marks cached queries as stale after an upload', async () => {
-  const { runtime, drive } = await startHeadless();
+  const { runtime, replayDrive } = await startHeadless();
   runtime.queryClient.setQueryData(['trips'], []);
 
-  await drive();
+  await replayDrive();
 
   expect(runtime.queryClient.getQueryState(['trips']).isInvalidated).toBe(true);
 });
 
 it('stops tracking and keeps the trip when the upload gets a 401', async () => {
-  const { server, services, runtime, drive } = await startHeadless();
+  const { server, services, runtime, replayDrive } = await startHeadless();
   server.refuse('post', '/trips/{id}/points', new Refusal(401, 'unauthorized', 'Sign in again.'));
 
-  await drive();
+  await replayDrive();
 
   expect(runtime.tracker.getSnapshot().state).toEqual({ status: 'off', reason: 'signedOut' });
   expect(await services.trackBuffer.listTrips(TEST_CREDENTIALS.userId)).toHaveLength(1);

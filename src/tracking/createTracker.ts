@@ -74,7 +74,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     return snapshot.permissions?.motion.status === 'granted';
   }
 
-  function publish(changes: Partial<TrackerSnapshot>): void {
+  function publishSnapshot(changes: Partial<TrackerSnapshot>): void {
     const previousSnapshot = snapshot;
     snapshot = mergeSnapshot(snapshot, changes);
     if (snapshot !== previousSnapshot) snapshotEmitter.emit();
@@ -83,18 +83,18 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
   async function publishPendingTrips(): Promise<void> {
     const { userId } = getSettings();
     const pendingTrips = userId === null ? [] : await trackBuffer.listTrips(userId);
-    if (getSettings().userId === userId) publish({ pendingTrips });
+    if (getSettings().userId === userId) publishSnapshot({ pendingTrips });
   }
 
   async function readPermissions(): Promise<void> {
-    // If the read fails, the previous snapshot is still the best knowledge.
+    // If the read fails, the previous snapshot is still the latest known state.
     const permissions = await dependencies.permissions.getSnapshot().catch(() => null);
-    if (permissions) publish({ permissions });
+    if (permissions) publishSnapshot({ permissions });
   }
 
   async function adoptResult({ state, hasFinishedTrip }: RecorderResult): Promise<RecorderState> {
     storedState = state;
-    publish({ hasStorageFailure: false });
+    publishSnapshot({ hasStorageFailure: false });
     if (hasFinishedTrip) {
       resetUploadRetry();
       await publishPendingTrips();
@@ -102,7 +102,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     return state;
   }
 
-  async function record(events: DetectorEvent[]): Promise<void> {
+  async function recordEvents(events: DetectorEvent[]): Promise<void> {
     if (storedState === null) {
       storedState = await recorder.loadState();
       await publishPendingTrips();
@@ -124,16 +124,16 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
   }
 
   /** Records `events`, then brings the snapshot and the sources in line with the result. */
-  function synchronize(events: DetectorEvent[] = []): Promise<void> {
+  function synchronizeState(events: DetectorEvent[] = []): Promise<void> {
     return runExclusively(async () => {
       if (!snapshot.permissions?.isLocationServiceEnabled) await readPermissions();
       // The stored state stays valid, so recording resumes from it once a write succeeds.
-      await record(events).catch(() => publish({ hasStorageFailure: true }));
+      await recordEvents(events).catch(() => publishSnapshot({ hasStorageFailure: true }));
 
       const settings = getSettings();
       const { detector } = storedState ?? INITIAL_RECORDER_STATE;
       const offReason = getOffReason(settings, snapshot.permissions);
-      publish({ ...describeDetector(detector, offReason), isPaused: settings.isPaused });
+      publishSnapshot({ ...describeDetector(detector, offReason), isPaused: settings.isPaused });
       // An unreadable buffer is not a sign-out, and stopped sources would never wake the app.
       if (storedState === null && !('userId' in requestedSettings)) return;
       // The sources stay registered, so that they wake the app when location is switched back on.
@@ -152,7 +152,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     // The stored user id is known only after the queued work.
     await runExclusively(() => Promise.resolve());
     if (!connectivity.isOnline()) return;
-    await uploadQueue.drain().catch(() => publish({ hasStorageFailure: true }));
+    await uploadQueue.drain().catch(() => publishSnapshot({ hasStorageFailure: true }));
     // The system can suspend the app as soon as a background handler resolves.
     await uploadListenerRun;
   }
@@ -168,13 +168,13 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
   }
 
   async function handleEvents(events: DetectorEvent[]): Promise<void> {
-    await synchronize(events);
+    await synchronizeState(events);
     await uploadIfDue();
   }
 
   async function tick(): Promise<void> {
     await runExclusively(readPermissions);
-    await synchronize([{ type: 'tick', timestampMs: clock.now() }]);
+    await synchronizeState([{ type: 'tick', timestampMs: clock.now() }]);
     void uploadIfDue();
   }
 
@@ -187,7 +187,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
   connectivity.subscribe((isOnline) => {
     if (isOnline) void uploadPendingTrips();
   });
-  void synchronize();
+  void synchronizeState();
 
   return {
     getSnapshot: () => snapshot,
@@ -197,17 +197,17 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
     uploadPendingTrips,
 
     async setUserId(userId) {
-      if (userId !== getSettings().userId) publish({ pendingTrips: [] });
+      if (userId !== getSettings().userId) publishSnapshot({ pendingTrips: [] });
       requestedSettings.userId = userId;
-      await synchronize();
-      await publishPendingTrips().catch(() => publish({ hasStorageFailure: true }));
+      await synchronizeState();
+      await publishPendingTrips().catch(() => publishSnapshot({ hasStorageFailure: true }));
       resetUploadRetry();
       void uploadIfDue();
     },
 
     async setPaused(isPaused) {
       requestedSettings.isPaused = isPaused;
-      await synchronize();
+      await synchronizeState();
       void uploadIfDue();
     },
 
@@ -234,7 +234,7 @@ export function createTracker(dependencies: TrackerDependencies): Tracker {
         for (const { id } of trips) await trackBuffer.deleteTrip(id);
         await publishPendingTrips();
       });
-      await synchronize();
+      await synchronizeState();
     },
   };
 }

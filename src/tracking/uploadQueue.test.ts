@@ -14,7 +14,7 @@ async function createPhoneWithTrips(tripCount) {
 }
 
 /** Goes online and waits for exactly one pass over the queue. */
-async function reconnect(phone) {
+async function reconnectPhone(phone) {
   phone.setOnline(true);
   await waitFor(() => expect(phone.uploadTrip).toHaveBeenCalled());
   await new Promise(setImmediate);
@@ -40,7 +40,7 @@ it('splits a trip into batches of 1,000 points', async () => {
 it('uploads a week of offline trips in order on reconnect', async () => {
   const { phone, tripIds } = await createPhoneWithTrips(28);
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(tripIds).toHaveLength(28);
   expect(phone.listUploads().map(({ tripId }) => tripId)).toEqual(tripIds);
@@ -52,7 +52,7 @@ it('notifies subscribers of an uploaded trip', async () => {
   const listener = jest.fn();
   phone.tracker.subscribeToUploads(listener);
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(listener.mock.calls).toEqual([tripIds]);
 });
@@ -74,7 +74,7 @@ it('waits for an upload subscriber before the background handler resolves', asyn
 it('repeats the identical upload after a lost response and a restart', async () => {
   const { phone } = await createPhoneWithTrips(1);
   phone.uploadTrip.mockResolvedValueOnce({ status: 'unavailable' });
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   phone.restart();
   await phone.tracker.uploadPendingTrips();
@@ -96,7 +96,7 @@ it('keeps every trip while the server is unavailable', async () => {
   const { phone } = await createPhoneWithTrips(2);
   phone.uploadTrip.mockResolvedValue({ status: 'unavailable' });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.uploadTrip).toHaveBeenCalledTimes(1);
   expect(phone.getSnapshot().pendingTrips).toHaveLength(2);
@@ -121,7 +121,7 @@ it.each([
   const { phone, tripIds } = await createPhoneWithTrips(2);
   phone.uploadTrip.mockResolvedValueOnce(result);
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.getSnapshot().pendingTrips).toMatchObject([{ id: tripIds[0], refusalMessage }]);
 });
@@ -129,7 +129,7 @@ it.each([
 it('does not retry a refused trip', async () => {
   const { phone } = await createPhoneWithTrips(1);
   phone.uploadTrip.mockResolvedValue({ status: 'refused', message: 'Too many points.' });
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   await phone.tracker.uploadPendingTrips();
 
@@ -173,7 +173,7 @@ it('stops a running upload when the account changes', async () => {
     return { status: 'uploaded' };
   });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.uploadTrip).toHaveBeenCalledTimes(1);
 });

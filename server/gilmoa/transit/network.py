@@ -73,10 +73,10 @@ class _LevelIndex:
 
 
 def _build_tree(collections: Sequence[shapely.Geometry]) -> shapely.STRtree:
-    return shapely.STRtree(shapely.get_parts(shapely.transform(collections, _project)))
+    return shapely.STRtree(shapely.get_parts(shapely.transform(collections, _project_to_mercator)))
 
 
-def _project(positions: FloatArray) -> FloatArray:
+def _project_to_mercator(positions: FloatArray) -> FloatArray:
     """Mercator is conformal: around any position, one scale factor converts it to metres."""
     lons = np.radians(positions[:, 0])
     return EARTH_RADIUS_M * np.column_stack([lons, np.arcsinh(np.tan(_clip_lats(positions)))])
@@ -90,7 +90,7 @@ def _clip_lats(positions: FloatArray) -> FloatArray:
 def _is_within(
     trees: Sequence[shapely.STRtree], positions: FloatArray, radius_m: float
 ) -> BoolArray:
-    projected_points = shapely.points(_project(positions))
+    projected_points = shapely.points(_project_to_mercator(positions))
     projected_radii = radius_m / np.cos(_clip_lats(positions))
     is_near = np.zeros(len(positions), dtype=np.bool_)
     for tree in trees:

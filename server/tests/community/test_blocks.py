@@ -60,7 +60,7 @@ async def test_unblocking_restores_the_feed(account, author, post):
     assert await list_bodies(account) == ["Quiet roads today."]
 
 
-async def test_a_blocked_user_cannot_lift_the_block(account, author, post):
+async def test_a_blocked_user_cannot_remove_the_block(account, author, post):
     await author.client.put(f"/blocks/{account.id}")
 
     await account.client.delete(f"/blocks/{author.id}")

@@ -30,7 +30,7 @@ def test_consecutive_qualifying_seconds_are_one_event():
     assert (event.from_speed_kmh, event.to_speed_kmh, event.value) == (80, 30, 20)
 
 
-def test_brakes_separated_by_a_calm_second_are_two_events():
+def test_brakes_separated_by_a_second_without_braking_are_two_events():
     assert detect_types([80, 60, 60, 40]) == ["hardBrake", "hardBrake"]
 
 

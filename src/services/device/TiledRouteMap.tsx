@@ -23,13 +23,13 @@ export function TiledRouteMap({ region, ...props }: TiledRouteMapProps) {
   const { segments, markers, routeColor, isInteractive = false } = props;
   const { isDark } = useTheme();
   const [isMapDrawn, setIsMapDrawn] = useState(false);
-  const revealMap = () => setIsMapDrawn(true);
+  const markMapDrawn = () => setIsMapDrawn(true);
   // Apple Maps draws overlays without tiles and has no `onMapLoaded`. Google Maps can stay blank
   // when it is offline or its key is refused, and then never fires `onMapLoaded`.
   const platformProps =
     Platform.OS === 'ios'
-      ? { mapType: 'mutedStandard' as const, onMapReady: revealMap }
-      : { onMapLoaded: revealMap };
+      ? { mapType: 'mutedStandard' as const, onMapReady: markMapDrawn }
+      : { onMapLoaded: markMapDrawn };
 
   return (
     <View style={[styles.container, !isInteractive && styles.inert]}>

@@ -30,10 +30,10 @@ async function scheduleReminder({ deliverAtMs, title, body }: Reminder): Promise
 
 export function createDeviceReminders(): Reminders {
   // A cancellation must not run between the steps of an earlier replacement.
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   return {
     replaceAll: (reminders, channelName) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         await cancelReminders();
         await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
           name: channelName,
@@ -41,6 +41,6 @@ export function createDeviceReminders(): Reminders {
         });
         for (const reminder of reminders) await scheduleReminder(reminder);
       }),
-    cancelAll: () => enqueue(cancelReminders),
+    cancelAll: () => enqueueTask(cancelReminders),
   };
 }

@@ -11,7 +11,7 @@ function createFinishedTrip(id, startMs, userId = 'alice') {
   return { userId, trip, batches: [[createPoint(startMs)], [createPoint(startMs + 1)]] };
 }
 
-function save(buffer, change) {
+function saveChange(buffer, change) {
   const defaults = { recorderState: '{}', draftStartMs: 0, newDraftPoints: [], finishedTrips: [] };
   return buffer.saveRecording({ ...defaults, ...change });
 }
@@ -27,25 +27,27 @@ describe.each([
   it('keeps the last state of concurrent saves', async () => {
     const buffer = createBuffer();
 
-    await Promise.all(['1', '2', '3'].map((recorderState) => save(buffer, { recorderState })));
+    await Promise.all(
+      ['1', '2', '3'].map((recorderState) => saveChange(buffer, { recorderState })),
+    );
 
     expect(await buffer.readRecorderState()).toBe('3');
   });
 
   it('deletes the draft points before draftStartMs', async () => {
     const buffer = createBuffer();
-    await save(buffer, { newDraftPoints: [createPoint(1), createPoint(2)] });
+    await saveChange(buffer, { newDraftPoints: [createPoint(1), createPoint(2)] });
 
-    await save(buffer, { draftStartMs: 2, newDraftPoints: [createPoint(3)] });
+    await saveChange(buffer, { draftStartMs: 2, newDraftPoints: [createPoint(3)] });
 
     expect(await buffer.readDraftPoints()).toEqual([createPoint(2), createPoint(3)]);
   });
 
   it('deletes the whole draft when draftStartMs is null', async () => {
     const buffer = createBuffer();
-    await save(buffer, { newDraftPoints: [createPoint(1_740_000_000_000)] });
+    await saveChange(buffer, { newDraftPoints: [createPoint(1_740_000_000_000)] });
 
-    await save(buffer, { draftStartMs: null });
+    await saveChange(buffer, { draftStartMs: null });
 
     expect(await buffer.readDraftPoints()).toEqual([]);
   });
@@ -54,7 +56,7 @@ describe.each([
     const buffer = createBuffer();
     const [newer, older] = [createFinishedTrip('a', 20), createFinishedTrip('b', 10)];
 
-    await save(buffer, { finishedTrips: [newer, older, createFinishedTrip('c', 5, 'bob')] });
+    await saveChange(buffer, { finishedTrips: [newer, older, createFinishedTrip('c', 5, 'bob')] });
 
     expect(await buffer.listTrips('alice')).toEqual([older.trip, newer.trip]);
   });
@@ -62,14 +64,14 @@ describe.each([
   it('returns the batches of a trip in order', async () => {
     const buffer = createBuffer();
 
-    await save(buffer, { finishedTrips: [createFinishedTrip('a', 10)] });
+    await saveChange(buffer, { finishedTrips: [createFinishedTrip('a', 10)] });
 
     expect(await buffer.readBatches('a')).toEqual([[createPoint(10)], [createPoint(11)]]);
   });
 
   it('stores the refusal message of a trip', async () => {
     const buffer = createBuffer();
-    await save(buffer, { finishedTrips: [createFinishedTrip('a', 10)] });
+    await saveChange(buffer, { finishedTrips: [createFinishedTrip('a', 10)] });
 
     await buffer.markTripRefused('a', "Can't be saved.");
 
@@ -78,7 +80,7 @@ describe.each([
 
   it('deletes the batches with their trip', async () => {
     const buffer = createBuffer();
-    await save(buffer, { finishedTrips: [createFinishedTrip('a', 10)] });
+    await saveChange(buffer, { finishedTrips: [createFinishedTrip('a', 10)] });
 
     await buffer.deleteTrip('a');
 
@@ -90,7 +92,7 @@ describe('SQLite database', () => {
   it('keeps its data when it is opened again', async () => {
     const database = await openSqlJsDatabase();
     const openDatabase = async () => database;
-    await save(createSqliteTrackBuffer(openDatabase), { recorderState: '1' });
+    await saveChange(createSqliteTrackBuffer(openDatabase), { recorderState: '1' });
 
     expect(await createSqliteTrackBuffer(openDatabase).readRecorderState()).toBe('1');
   });
@@ -106,17 +108,17 @@ describe('SQLite database', () => {
   it('changes nothing when the disk fills during a save, and saves once space returns', async () => {
     const database = await openSqlJsDatabase();
     const buffer = createSqliteTrackBuffer(async () => database);
-    await save(buffer, { recorderState: '1', newDraftPoints: [createPoint(1)] });
+    await saveChange(buffer, { recorderState: '1', newDraftPoints: [createPoint(1)] });
     const newDraftPoints = Array.from({ length: 500 }, (_, index) => createPoint(index + 2));
     const change = { recorderState: '2', draftStartMs: null, newDraftPoints };
 
     await database.execAsync('PRAGMA max_page_count = 1');
-    await expect(save(buffer, change)).rejects.toThrow();
+    await expect(saveChange(buffer, change)).rejects.toThrow();
     expect(await buffer.readRecorderState()).toBe('1');
     expect(await buffer.readDraftPoints()).toEqual([createPoint(1)]);
 
     await database.execAsync('PRAGMA max_page_count = 1000');
-    await save(buffer, change);
+    await saveChange(buffer, change);
     expect(await buffer.readDraftPoints()).toHaveLength(500);
   });
 });

@@ -40,7 +40,7 @@ const MIGRATIONS = [
    );`,
 ];
 
-async function migrate(database: SqlDatabase): Promise<void> {
+async function migrateDatabase(database: SqlDatabase): Promise<void> {
   // In WAL mode, NORMAL survives a killed process without a disk sync per fix.
   await database.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON;',
@@ -82,7 +82,7 @@ export function createSqliteTrackBuffer(openDatabase: () => Promise<SqlDatabase>
   function withDatabase<Result>(task: (database: SqlDatabase) => Promise<Result>) {
     return runExclusively(async () => {
       connection ??= await openDatabase();
-      if (!isMigrated) await migrate(connection);
+      if (!isMigrated) await migrateDatabase(connection);
       isMigrated = true;
       return task(connection);
     });
@@ -92,7 +92,7 @@ export function createSqliteTrackBuffer(openDatabase: () => Promise<SqlDatabase>
     return withDatabase((database) => database.getAllAsync<Row>(source, params));
   }
 
-  async function execute(source: string, params: SqlValue[]): Promise<void> {
+  async function executeStatement(source: string, params: SqlValue[]): Promise<void> {
     await withDatabase((database) => database.runAsync(source, params));
   }
 
@@ -147,8 +147,11 @@ export function createSqliteTrackBuffer(openDatabase: () => Promise<SqlDatabase>
     },
 
     markTripRefused: (tripId, refusalMessage) =>
-      execute('UPDATE trips SET refusal_message = ? WHERE id = ?', [refusalMessage, tripId]),
+      executeStatement('UPDATE trips SET refusal_message = ? WHERE id = ?', [
+        refusalMessage,
+        tripId,
+      ]),
 
-    deleteTrip: (tripId) => execute('DELETE FROM trips WHERE id = ?', [tripId]),
+    deleteTrip: (tripId) => executeStatement('DELETE FROM trips WHERE id = ?', [tripId]),
   };
 }

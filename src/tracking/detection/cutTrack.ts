@@ -72,7 +72,7 @@ export function cutTrack(draftPoints: TrackPoint[], range: TripRange): Track | n
   const durationMs = lastPoint.timestampMs - firstPoint.timestampMs;
   if (distanceM < MIN_TRIP_DISTANCE_M || durationMs < MIN_TRIP_DURATION_MS) return null;
 
-  // Indoors, a Wi-Fi position can alternate between two places, which adds up to a round trip.
+  // Indoors, Wi-Fi fixes can alternate between two positions, which adds up to a round trip.
   const hasRideEvidence =
     range.wasInVehicle || trackPoints.some(({ speedKmh }) => (speedKmh ?? 0) > MOVING_SPEED_KMH);
   const isRoundTrip = calculateDistanceM(firstPoint, lastPoint) < MIN_TRIP_DISTANCE_M;

@@ -45,7 +45,7 @@ export interface DetectorState {
   activitySinceMs: number;
   activityTotals: ActivityTotals;
   /** When there was evidence of a ride since `lastPoint`, without a usable fix. */
-  blindRide: { startMs: number; endMs: number } | null;
+  rideWithoutFix: { startMs: number; endMs: number } | null;
 
   /** When active sampling began; null while idle. */
   wakeMs: number | null;
@@ -67,7 +67,7 @@ export const INITIAL_DETECTOR_STATE: DetectorState = {
   activity: 'unknown',
   activitySinceMs: 0,
   activityTotals: { cyclingMs: 0, inVehicleMs: 0 },
-  blindRide: null,
+  rideWithoutFix: null,
   wakeMs: null,
   isRecording: false,
   movement: null,

@@ -76,7 +76,7 @@ export function hasStartDisplacement(state: DetectorState, point: TrackPoint): b
 
 /** Whether the time without fixes between `state.lastPoint` and `point` was part of a ride. */
 export function isRideGap(state: DetectorState, point: TrackPoint, isMoving: boolean): boolean {
-  const { lastPoint, blindRide, movement } = state;
+  const { lastPoint, rideWithoutFix, movement } = state;
   if (!lastPoint) return false;
   const gap = measureSegment(lastPoint, point);
   const isSignalBack = movement?.isRolling && !isPrecise(lastPoint) && isPrecise(point);
@@ -88,7 +88,7 @@ export function isRideGap(state: DetectorState, point: TrackPoint, isMoving: boo
   // Waiting on a platform and walking to the exit lower the average speed of an underground ride.
   const rideInstantsMs = [
     ...(state.isRecording && movement?.isRolling ? [lastPoint.timestampMs] : []),
-    ...(blindRide ? [blindRide.startMs, blindRide.endMs] : []),
+    ...(rideWithoutFix ? [rideWithoutFix.startMs, rideWithoutFix.endMs] : []),
     ...(isMoving && isPrecise(point) ? [point.timestampMs] : []),
   ];
   return (

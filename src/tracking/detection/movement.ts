@@ -10,7 +10,7 @@ import {
   isRideGap,
   isSpeedSpike,
 } from './motion';
-import { calculateTravelledM, isPrecise, isTooFarToWalk } from './segment';
+import { calculateTravelledM, isPrecise, exceedsWalkingRange } from './segment';
 import {
   MANEUVER_DURATION_MS,
   MAX_TRIP_DURATION_MS,
@@ -124,9 +124,10 @@ function followSlowFix(state: DetectorState, point: TrackPoint, speedKmh: number
 
 function followMovingFix(state: DetectorState, point: TrackPoint, startMs: number): void {
   const movement = (state.movement ??= createMovement(state, startMs));
-  // Coarse fixes in a tunnel are too vague to show the first part of a ride on their own.
+  // Coarse fixes in a tunnel are too imprecise to show the first part of a ride on their own.
   const entryPoint = findEntryPoint(state, movement.startMs);
-  if (entryPoint && isTooFarToWalk(entryPoint, point)) movement.startMs = entryPoint.timestampMs;
+  if (entryPoint && exceedsWalkingRange(entryPoint, point))
+    movement.startMs = entryPoint.timestampMs;
   movement.endMs = point.timestampMs;
   movement.lastMovingMs = point.timestampMs;
   movement.endTotals = state.activityTotals;
@@ -166,7 +167,7 @@ export function acceptPoint(step: DetectorStep, point: TrackPoint): void {
   if (silenceMs > SILENCE_TIMEOUT_MS) state.checkpoints = [];
 
   const speedKmh = estimateSpeedKmh(state, point);
-  // During a trip a coarse fix can show progress, but it is too vague to show a standstill.
+  // During a trip a coarse fix can show progress, but it is too imprecise to show a standstill.
   const isCoarseInTrip = state.isRecording && !isPrecise(point);
   const isMoving = speedKmh > MOVING_SPEED_KMH && !isSpeedSpike(state, point);
   const endsRideGap = isRideGap(state, point, isMoving);
@@ -200,6 +201,6 @@ export function acceptPoint(step: DetectorStep, point: TrackPoint): void {
   state.checkpoints = addCheckpoint(state.checkpoints, point);
   state.lastPoint = point;
   if (isPrecise(point)) state.lastPrecisePoint = point;
-  state.blindRide = null;
+  state.rideWithoutFix = null;
   step.acceptedPoints.push(point);
 }

@@ -38,7 +38,7 @@ export function measureSegment(from: TrackPoint, to: TrackPoint): Segment {
   return { durationMs, distanceM, certainDistanceM, certainSpeedKmh };
 }
 
-export function isTooFarToWalk(from: TrackPoint, to: TrackPoint): boolean {
+export function exceedsWalkingRange(from: TrackPoint, to: TrackPoint): boolean {
   const { certainDistanceM, certainSpeedKmh } = measureSegment(from, to);
   return certainDistanceM > GAP_DISTANCE_M && certainSpeedKmh > MAX_WALKING_SPEED_KMH;
 }

@@ -11,18 +11,18 @@ import {
   WALKING_TIMEOUT_MS,
 } from './thresholds';
 
-function hasStoodStill(state: DetectorState): boolean {
+function hasStationaryTimeoutElapsed(state: DetectorState): boolean {
   const { stopPoint, lastPoint, nowMs } = state;
   if (!stopPoint || !lastPoint) return false;
   const sinceMs = Math.max(stopPoint.timestampMs, state.wakeMs ?? 0);
   const isObserved =
     isPrecise(lastPoint) && lastPoint.timestampMs - sinceMs >= STATIONARY_TIMEOUT_MS;
   // A train that leaves a station for a tunnel also has a last speed of 0.
-  const mayBeRiding = state.activity === 'inVehicle' || state.blindRide !== null;
+  const mayBeRiding = state.activity === 'inVehicle' || state.rideWithoutFix !== null;
   return isObserved || (!mayBeRiding && nowMs - sinceMs >= STATIONARY_TIMEOUT_MS);
 }
 
-function hasWalkedAway(state: DetectorState): boolean {
+function hasWalkingTimeoutElapsed(state: DetectorState): boolean {
   if (!isOnFoot(state)) return false;
   const sinceMs = Math.max(state.activitySinceMs, state.movement?.lastMovingMs ?? 0);
   // A ride that ends without signal waits for the first usable fix after it.
@@ -50,7 +50,7 @@ export function applyTimeouts(step: DetectorStep): void {
   const { state } = step;
   const { nowMs, wakeMs, movement } = state;
   if (state.isRecording) {
-    if (hasStoodStill(state) || hasWalkedAway(state)) closeMovement(step);
+    if (hasStationaryTimeoutElapsed(state) || hasWalkingTimeoutElapsed(state)) closeMovement(step);
     return;
   }
   if (movement && nowMs - movement.lastMovingMs >= FALSE_WAKE_TIMEOUT_MS) state.movement = null;

@@ -27,8 +27,8 @@ function beginStep(state: DetectorState): DetectorStep {
   return { state: { ...state, movement }, acceptedPoints: [], closedRanges: [] };
 }
 
-function recordBlindRide(state: DetectorState, startMs: number, endMs: number): void {
-  state.blindRide = { startMs: state.blindRide?.startMs ?? startMs, endMs };
+function recordRideWithoutFix(state: DetectorState, startMs: number, endMs: number): void {
+  state.rideWithoutFix = { startMs: state.rideWithoutFix?.startMs ?? startMs, endMs };
 }
 
 function advanceTime(state: DetectorState, timestampMs: number): void {
@@ -39,7 +39,7 @@ function advanceTime(state: DetectorState, timestampMs: number): void {
     cyclingMs: activityTotals.cyclingMs + (activity === 'cycling' ? elapsedMs : 0),
     inVehicleMs: activityTotals.inVehicleMs + (activity === 'inVehicle' ? elapsedMs : 0),
   };
-  if (activity === 'inVehicle') recordBlindRide(state, state.nowMs, timestampMs);
+  if (activity === 'inVehicle') recordRideWithoutFix(state, state.nowMs, timestampMs);
   state.nowMs = timestampMs;
 }
 
@@ -78,7 +78,7 @@ function applyFix(step: DetectorStep, fix: LocationFix): void {
   if ((point.accuracyM ?? 0) > USABLE_ACCURACY_M) {
     // A cell tower position is no track point, but it can show that a train has left.
     if (newestPoint && measureSegment(newestPoint, point).certainSpeedKmh > MOVING_SPEED_KMH) {
-      recordBlindRide(state, point.timestampMs, point.timestampMs);
+      recordRideWithoutFix(state, point.timestampMs, point.timestampMs);
     }
     return;
   }

@@ -42,8 +42,8 @@ export function buildAllowances(overrides: Partial<Allowances> = {}): Allowances
 }
 
 export function addCommunityRoutes(server: ApiServer): void {
-  const listNothing = () => ({ items: [], nextCursor: null });
-  server.handle('get', '/posts', listNothing);
+  const getEmptyPage = () => ({ items: [], nextCursor: null });
+  server.handle('get', '/posts', getEmptyPage);
   server.handle('post', '/posts', ({ body }) =>
     buildPost({ ...OWN_CONTENT, id: String(body.get('id')) }),
   );
@@ -52,14 +52,14 @@ export function addCommunityRoutes(server: ApiServer): void {
   server.handle('put', '/posts/{id}/like', () => {});
   server.handle('delete', '/posts/{id}/like', () => {});
   server.handle('post', '/posts/{id}/reports', () => {});
-  server.handle('get', '/posts/{id}/comments', listNothing);
+  server.handle('get', '/posts/{id}/comments', getEmptyPage);
   server.handle('post', '/posts/{id}/comments', ({ body }) =>
     buildComment({ ...OWN_CONTENT, ...body }),
   );
   server.handle('delete', '/comments/{id}', () => {});
   server.handle('post', '/comments/{id}/reports', () => {});
   server.handle('get', '/community/allowances', () => buildAllowances());
-  server.handle('get', '/blocks', listNothing);
+  server.handle('get', '/blocks', getEmptyPage);
   server.handle('put', '/blocks/{id}', () => {});
   server.handle('delete', '/blocks/{id}', () => {});
 }
