@@ -2,19 +2,25 @@ import { defineConfig, type Project } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 
 import { findChromiumPath } from './e2e/support/chromium';
+import type { PhoneOptions } from './e2e/support/fixtures';
 
 // Workers evaluate this file again and inherit the variable.
 process.env.PREVIEW_PORT ??= String(randomInt(20_000, 30_000));
 const previewUrl = `http://127.0.0.1:${process.env.PREVIEW_PORT}`;
 
 const LARGE_PHONE = { width: 390, height: 844 };
+const MEDIUM_PHONE = { width: 360, height: 780 };
 const SMALL_PHONE = { width: 320, height: 640 };
 
-function defineScreenshotProject(name: string, use: Project['use'], grep?: RegExp): Project {
+function defineScreenshotProject(
+  name: string,
+  use: Project<PhoneOptions>['use'],
+  grep?: RegExp,
+): Project {
   return { name: `screenshots-${name}`, testDir: 'e2e/screenshots', use, grep };
 }
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
@@ -46,5 +52,9 @@ export default defineConfig({
     }),
     defineScreenshotProject('dark-en', { colorScheme: 'dark', viewport: SMALL_PHONE }, /@tabs/),
     defineScreenshotProject('light-ko', { colorScheme: 'light', locale: 'ko-KR' }, /@tabs/),
+    {
+      ...defineScreenshotProject('large-text', { viewport: MEDIUM_PHONE, fontScale: 1.3 }),
+      testIgnore: '**/console.spec.ts',
+    },
   ],
 });

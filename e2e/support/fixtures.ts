@@ -3,6 +3,7 @@ import { test as baseTest, expect, type APIRequestContext, type Page } from '@pl
 import { LOCALES, type Locale } from '../../src/i18n';
 import { Phone } from './Phone';
 import { startPythonServer } from './pythonProcess';
+import { scaleText } from './scaleText';
 
 export { expect };
 
@@ -10,6 +11,11 @@ export { expect };
 const LARGE_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 const SMALL_PHONE_WIDTH = 320;
+
+export interface PhoneOptions {
+  /** The system text size, where 1 is the default. */
+  fontScale: number;
+}
 
 interface Fixtures {
   /** The address of this test's own server, on a copy of the seeded database. */
@@ -21,7 +27,9 @@ interface Fixtures {
   createPhone: (page?: Page) => Promise<Phone>;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<PhoneOptions & Fixtures>({
+  fontScale: [1, { option: true }],
+
   apiUrl: async ({}, provide) => {
     const server = await startPythonServer([
       'dev.e2e',
@@ -41,7 +49,7 @@ export const test = baseTest.extend<Fixtures>({
 
   strings: async ({ locale }, provide) => provide(LOCALES[locale === 'ko-KR' ? 'ko' : 'en']),
 
-  createPhone: async ({ browser, apiUrl, api, strings, viewport }, provide) => {
+  createPhone: async ({ browser, apiUrl, api, strings, viewport, fontScale }, provide) => {
     const consoleProblems = [];
     const additionalPages = [];
     await provide(async (existingPage) => {
@@ -52,6 +60,7 @@ export const test = baseTest.extend<Fixtures>({
         if (isConsoleProblem(message)) consoleProblems.push(message.text());
       });
       await page.addInitScript((url) => (globalThis.gilmoaTestOptions = { apiUrl: url }), apiUrl);
+      if (fontScale !== 1) await scaleText(page, fontScale);
       const insets = viewport.width === SMALL_PHONE_WIDTH ? SMALL_PHONE_INSETS : LARGE_PHONE_INSETS;
       const devToolsSession = await page.context().newCDPSession(page);
       await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
