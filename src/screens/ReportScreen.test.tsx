@@ -92,6 +92,19 @@ describe('Report', () => {
     expect(screen.getByLabelText('Safety 91')).toBeVisible();
   });
 
+  it('shows a tapped score in its own card, without inserting the day details', async () => {
+    await renderReport(LAST_WEEK_URL);
+    await screen.findByText('Low 91 · High 100');
+    const [, safetyColumn] = screen.getAllByLabelText('Mon, Jan 4', {
+      includeHiddenElements: true,
+    });
+
+    await userEvent.press(safetyColumn);
+
+    expect(screen.getByText('Mon, Jan 4 · 91')).toBeVisible();
+    expect(screen.queryByLabelText('Distance 58.0 km')).toBeNull();
+  });
+
   it('steps from the tapped day to a day without trips', async () => {
     await renderReport(LAST_WEEK_URL);
     await pressButton('Mon, Jan 4');

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { Report } from '../../api/reports';
 import { DAYS_PER_WEEK } from '../../utils/reportPeriod';
 import { Row } from '../ui';
@@ -11,25 +9,15 @@ interface ReportChartsProps {
   report: Report;
 }
 
-/** The distance and score charts, which share one selected day. */
 export function ReportCharts({ report }: ReportChartsProps) {
-  const [tappedDate, setTappedDate] = useState<string | null>(null);
-  const isInPeriod = report.days.some((day) => day.date === tappedDate);
-  const selection = { selectedDate: isInPeriod ? tappedDate : null, onSelectDate: setTappedDate };
   const isCompact = report.days.length <= DAYS_PER_WEEK;
   const scoreCards = SCORE_NAMES.map((scoreName) => (
-    <ScoreCard
-      key={scoreName}
-      report={report}
-      scoreName={scoreName}
-      isCompact={isCompact}
-      {...selection}
-    />
+    <ScoreCard key={scoreName} report={report} scoreName={scoreName} isCompact={isCompact} />
   ));
 
   return (
     <>
-      <DistanceCard report={report} {...selection} />
+      <DistanceCard report={report} />
       {isCompact ? (
         <Row gap="md" align="stretch">
           {scoreCards}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Report } from '../../api/reports';
@@ -5,28 +6,28 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { chartSizes, spacing } from '../../theme';
 import { DayAxis } from '../charts/DayAxis';
-import type { DaySelection } from '../charts/DayChart';
 import { ScoreLineChart } from '../charts/ScoreLineChart';
 import { Card, Row, Text } from '../ui';
 import { ChangeLabel } from './ChangeLabel';
 import { SCORE_COLORS, type ScoreName } from './chartColors';
 
-interface ScoreCardProps extends DaySelection {
+interface ScoreCardProps {
   report: Report;
   scoreName: ScoreName;
   /** Half the width and without an axis. */
   isCompact: boolean;
 }
 
-export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreCardProps) {
+export function ScoreCard({ report, scoreName, isCompact }: ScoreCardProps) {
   const strings = useLocale().report;
   const { formatScore, formatWeekdayDate } = useFormatter();
+  const [tappedDate, setTappedDate] = useState<string | null>(null);
   const score = report.current[scoreName];
   const days = report.days.map((day) => ({ date: day.date, score: day[scoreName] }));
 
   /** The chart has no value axis, so this text gives its scale. */
   function describeScores(): string | null {
-    const selectedDay = days.find((day) => day.date === selection.selectedDate);
+    const selectedDay = days.find((day) => day.date === tappedDate);
     if (selectedDay && selectedDay.score !== null) {
       return `${formatWeekdayDate(selectedDay.date)} · ${selectedDay.score}`;
     }
@@ -57,9 +58,11 @@ export function ScoreCard({ report, scoreName, isCompact, ...selection }: ScoreC
           days={days}
           color={SCORE_COLORS[scoreName]}
           height={isCompact ? chartSizes.smallHeight : chartSizes.mediumHeight}
-          {...selection}
+          selectedDate={tappedDate}
+          onSelectDate={setTappedDate}
         />
       )}
+      {score !== null && isCompact && <Text variant="caption">{describeScores()}</Text>}
       {score !== null && !isCompact && <DayAxis dates={days.map((day) => day.date)} />}
     </Card>
   );
