@@ -5,6 +5,7 @@ import type { CarbonSummary, ReportPeriod } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { iconSize } from '../../theme';
+import { getDisplayedSavingG } from '../../utils/carbon';
 import { Card, Icon, Row, Text } from '../ui';
 import { CarbonComparison } from './CarbonComparison';
 
@@ -26,7 +27,7 @@ export function CarbonLinkCard({ carbon, period }: CarbonLinkCardProps) {
             <>
               {strings.savedPrefix}
               <Text variant="bodyStrong" color="positive">
-                {formatMass(carbon.savedCo2G)}
+                {formatMass(getDisplayedSavingG(carbon))}
               </Text>
               {strings.savedSuffix}
             </>

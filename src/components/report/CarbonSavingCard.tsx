@@ -2,6 +2,7 @@ import type { Report } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { chartSizes } from '../../theme';
+import { getDisplayedSavingG } from '../../utils/carbon';
 import { MAX_SCORE } from '../../utils/score';
 import { Card, Column, ProgressRing, Row, Text } from '../ui';
 import { CarbonComparison } from './CarbonComparison';
@@ -14,7 +15,7 @@ export function CarbonSavingCard({ report }: CarbonSavingCardProps) {
   const strings = useLocale().report;
   const { formatMass, formatScore } = useFormatter();
   const { carbon, ecoScore } = report.current;
-  const previousSaving = formatMass(report.previous.carbon.savedCo2G);
+  const previousSaving = formatMass(getDisplayedSavingG(report.previous.carbon));
 
   return (
     <Card>
@@ -22,7 +23,7 @@ export function CarbonSavingCard({ report }: CarbonSavingCardProps) {
         <Column gap="xxs" isFlexible>
           <Text variant="caption">{strings.carbon.saved}</Text>
           <Text variant="display" color={carbon.savedCo2G > 0 ? 'positive' : 'onSurface'}>
-            {formatMass(carbon.savedCo2G)}
+            {formatMass(getDisplayedSavingG(carbon))}
           </Text>
           {report.previous.tripCount > 0 && (
             <Text variant="caption">{strings.previousValue[report.range](previousSaving)}</Text>

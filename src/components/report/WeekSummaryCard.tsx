@@ -4,6 +4,7 @@ import { useReport } from '../../hooks/report/useReport';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
+import { getDisplayedSavingG } from '../../utils/carbon';
 import { getCalendarPeriod } from '../../utils/reportPeriod';
 import { Card, Row, Skeleton, Stat } from '../ui';
 
@@ -25,7 +26,11 @@ export function WeekSummaryCard() {
       <Row justify="space-between" isWrapping>
         <Stat variant="figure" label={report.thisWeek} value={formatDistance(distanceKm)} />
         <Stat variant="figure" label={report.safetyScore} value={formatScore(safetyScore)} />
-        <Stat variant="figure" label={report.carbon.saved} value={formatMass(carbon.savedCo2G)} />
+        <Stat
+          variant="figure"
+          label={report.carbon.saved}
+          value={formatMass(getDisplayedSavingG(carbon))}
+        />
       </Row>
     </Card>
   );
