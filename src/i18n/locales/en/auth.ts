@@ -22,7 +22,7 @@ export const auth = {
   consentRequired: 'Agree to both items to continue.',
   sendCode: 'Send code',
   codeTitle: 'Enter the code',
-  codeHint: (phone: string) => `We sent 6 digits to ${phone}.`,
+  codeHint: (phone: string) => `We sent it to ${phone}.`,
   codeLabel: 'Code',
   expiresIn: (countdown: string) => `Expires in ${countdown}`,
   expired: 'This code has expired.',

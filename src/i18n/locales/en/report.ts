@@ -25,7 +25,7 @@ export const report = {
   scoreRange: (lowest: number, highest: number) => `Low ${lowest} · High ${highest}`,
   noTripsOnDay: 'No trips on this day',
   noCarTrips: 'Only car trips get a safety score.',
-  eventRates: 'Events per 100 km',
+  eventRates: 'Driving events per 100 km',
   eventRatesSource: (distance: string) => `From ${distance} of driving. Lower is better.`,
   eventShortNames: {
     suddenStart: 'Starts',

@@ -23,7 +23,7 @@ export const rewards = {
     automaticTitle: 'Just by moving',
     trips: { title: 'Drive or ride', subtitle: '1 P per km, up to 100 P a day' },
     distance: { title: 'Go further', subtitle: '20 P for every 50 km in a day' },
-    grade: { title: 'Drive gently', subtitle: 'Grade A doubles your points per km' },
+    grade: { title: 'Drive gently', subtitle: 'Grade A doubles your trip points' },
     extraTitle: 'Get there sooner',
     invite: { title: 'Invite a friend', subtitle: '1,000 P for each of you' },
     quiz: { title: 'Win the daily quiz', subtitle: 'Winners share the prize at 12:30' },

@@ -90,7 +90,7 @@ export const trips = {
     speedingPeak: (speed: string) => `1 min, up to ${speed}`,
     showAll: (count: number) => `Show all ${count}`,
     noneTitle: 'A smooth drive',
-    noneHint: 'No harsh starts, acceleration, braking or speeding.',
+    noneHint: 'No sudden starts, hard acceleration, hard braking or speeding.',
   },
   points: {
     title: 'How the points add up',

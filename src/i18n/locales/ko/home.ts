@@ -14,6 +14,6 @@ export const home: Locale['home'] = {
   todaysPoints: '오늘 모은 포인트',
   balance: (points) => `보유 포인트 ${points}`,
   nextBonus: (distance, points) => `오늘 ${distance} 더 가면 보너스 ${points}`,
-  capProgress: (points, cap) => `하루 기본 적립 ${points} / ${cap}`,
-  capReached: (cap) => `오늘 기본 적립 ${cap}를 모두 채웠어요`,
+  capProgress: (points, cap) => `오늘 기본 포인트 ${points} / ${cap}`,
+  capReached: (cap) => `오늘 기본 포인트 ${cap}를 모두 채웠어요`,
 };

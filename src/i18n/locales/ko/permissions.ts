@@ -10,7 +10,7 @@ const ALWAYS_TEXT = {
   headline: '앱을 닫아 두어도',
   accent: '빠짐없이 기록해요',
   disclosure:
-    '휴대폰을 꺼내지 않아도 이동의 시작과 끝을 알 수 있도록 백그라운드에서 위치 데이터를 수집해요. 허용하지 않으면 이동이 기록되지 않아요. 마이에서 언제든 일시 중지할 수 있어요.',
+    '휴대폰을 꺼내지 않아도 이동의 시작과 끝을 알 수 있도록 백그라운드에서 위치 데이터를 수집해요. 허용하지 않으면 이동이 기록되지 않아요. 마이에서 언제든 일시정지할 수 있어요.',
 };
 const MOTION_TEXT = {
   headline: '타고 있는지',
@@ -113,7 +113,7 @@ export const permissions: Locale['permissions'] = {
   },
   notNow: '나중에',
   banner: {
-    paused: { title: '기록 꺼짐', message: '이동 기록을 일시 중지했어요.', action: '다시 켜기' },
+    paused: { title: '기록 꺼짐', message: '이동 기록을 일시정지했어요.', action: '다시 켜기' },
     locationService: {
       title: '기록 꺼짐',
       message: '휴대폰의 위치 기능을 켜 주세요.',
@@ -124,10 +124,10 @@ export const permissions: Locale['permissions'] = {
     storage: {
       title: '이동을 저장할 수 없어요',
       message: '휴대폰의 저장 공간을 확보해 주세요.',
-      action: '재시도',
+      action: '다시 시도',
     },
     motion: {
-      title: '동작 감지 꺼짐',
+      title: '신체 활동 꺼짐',
       message: 'GPS로 계속 기록하지만 짧은 이동은 놓칠 수 있어요.',
       action: '해결',
     },

@@ -20,11 +20,11 @@ export const trips: Locale['trips'] = {
   rejections: {
     impossibleSpeed: {
       title: '속도 이상',
-      message: 'GPS 오류나 고속열차 탑승으로 200km/h가 넘는 속도가 기록되어 집계하지 못했어요.',
+      message: 'GPS 오류나 고속열차 탑승으로 200 km/h가 넘는 속도가 기록되어 집계하지 못했어요.',
     },
     locationJump: {
       title: 'GPS 오류',
-      message: '위치가 차로 갈 수 없는 속도로 1km 넘게 튀어서 집계하지 못했어요.',
+      message: '위치가 차로 갈 수 없는 속도로 1 km 넘게 튀어서 집계하지 못했어요.',
     },
     inFuture: {
       title: '시간 오류',
@@ -36,7 +36,7 @@ export const trips: Locale['trips'] = {
     },
     tooShort: {
       title: '짧은 이동',
-      message: '0.5km 이상, 2분 이상 이동해야 집계돼요.',
+      message: '0.5 km 이상, 2분 이상 이동해야 집계돼요.',
     },
     duplicate: {
       title: '중복 기록',
@@ -60,7 +60,7 @@ export const trips: Locale['trips'] = {
     top: '최고 속도',
     co2: 'CO₂',
     savedCo2: (mass) => `운전할 때보다 CO₂를 ${mass} 줄였어요.`,
-    addedCo2: (mass) => `거친 운전으로 CO₂가 ${mass} 늘었어요.`,
+    addedCo2: (mass) => `위험 운전으로 CO₂가 ${mass} 늘었어요.`,
     noAddedCo2: '부드럽게 운전해서 추가 배출이 없었어요.',
   },
   speedChart: {
@@ -92,13 +92,13 @@ export const trips: Locale['trips'] = {
   points: {
     title: '포인트 적립 내역',
     base: '기본 포인트',
-    baseHint: (distance) => `${distance} · 1km마다 1 P`,
+    baseHint: (distance) => `${distance} · 1 km마다 1 P`,
     cappedBaseHint: (cap) => `하루 한도 ${cap}를 모두 채웠어요`,
     gradeBonus: (grade) => `${grade}등급 보너스`,
     gradeBonusHint: (percent) => `기본 포인트의 ${percent}%`,
     noGradeBonusHint: 'C등급부터 보너스를 받아요',
     distanceBonus: '거리 보너스',
-    distanceBonusHint: (stepKm) => `하루 ${stepKm}km를 채울 때마다`,
+    distanceBonusHint: (stepKm) => `하루 ${stepKm} km를 채울 때마다`,
   },
   deletion: {
     action: '기록 삭제',
