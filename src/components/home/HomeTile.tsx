@@ -43,5 +43,5 @@ export function HomeTile({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  card: { flex: 1, justifyContent: 'space-between' },
 });

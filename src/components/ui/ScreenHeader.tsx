@@ -25,7 +25,7 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps) {
       <Text
         variant={isTab ? 'title' : 'heading'}
         role="heading"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}
