@@ -1,8 +1,8 @@
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 
 import { findChromiumPath } from './e2e/support/chromium';
-import type { PhoneOptions } from './e2e/support/fixtures';
+import type { TextSizeOptions } from './e2e/support/scaleText';
 
 // Workers evaluate this file again and inherit the variable.
 process.env.PREVIEW_PORT ??= String(randomInt(20_000, 30_000));
@@ -14,13 +14,13 @@ const SMALL_PHONE = { width: 320, height: 640 };
 
 function defineScreenshotProject(
   name: string,
-  use: Project<PhoneOptions>['use'],
+  use: Project<PlaywrightTestOptions & TextSizeOptions>['use'],
   grep?: RegExp,
 ): Project {
   return { name: `screenshots-${name}`, testDir: 'e2e/screenshots', use, grep };
 }
 
-export default defineConfig<PhoneOptions>({
+export default defineConfig<TextSizeOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,

@@ -3,7 +3,7 @@ import { test as baseTest, expect, type APIRequestContext, type Page } from '@pl
 import { LOCALES, type Locale } from '../../src/i18n';
 import { Phone } from './Phone';
 import { startPythonServer } from './pythonProcess';
-import { scaleText } from './scaleText';
+import { scaleText, type TextSizeOptions } from './scaleText';
 
 export { expect };
 
@@ -11,11 +11,6 @@ export { expect };
 const LARGE_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 const SMALL_PHONE_WIDTH = 320;
-
-export interface PhoneOptions {
-  /** The system text size, where 1 is the default. */
-  fontScale: number;
-}
 
 interface Fixtures {
   /** The address of this test's own server, on a copy of the seeded database. */
@@ -27,7 +22,7 @@ interface Fixtures {
   createPhone: (page?: Page) => Promise<Phone>;
 }
 
-export const test = baseTest.extend<PhoneOptions & Fixtures>({
+export const test = baseTest.extend<TextSizeOptions & Fixtures>({
   fontScale: [1, { option: true }],
 
   apiUrl: async ({}, provide) => {
