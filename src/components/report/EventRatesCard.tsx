@@ -2,7 +2,7 @@ import type { Report } from '../../api/reports';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { LegendItem } from '../charts/LegendItem';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Column, StatGrid, Text } from '../ui';
 import { ChangeLabel } from './ChangeLabel';
 
 interface EventRatesCardProps {
@@ -25,7 +25,7 @@ export function EventRatesCard({ report }: EventRatesCardProps) {
           {strings.eventRatesSource(formatDistance(current.distanceKmByMode.car))}
         </Text>
       </Column>
-      <Row justify="space-between" align="flex-start" isWrapping>
+      <StatGrid>
         {current.events.map(({ type, rate }) => (
           <Column key={type} gap="xxs" accessible>
             <LegendItem color={type} label={strings.eventShortNames[type]} />
@@ -39,7 +39,7 @@ export function EventRatesCard({ report }: EventRatesCardProps) {
             />
           </Column>
         ))}
-      </Row>
+      </StatGrid>
     </Card>
   );
 }

@@ -1,13 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { TripDetail } from '../../api/trips';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocale } from '../../hooks/useLocale';
 import { iconSize } from '../../theme';
-import { Card, Divider, Icon, Row, Stat, Text } from '../ui';
-
-// At a text scale of 1.
-const MIN_SINGLE_ROW_WINDOW_WIDTH = 375;
+import { Card, Divider, Icon, Row, Stat, StatGrid, Text } from '../ui';
 
 interface TripStatsCardProps {
   trip: TripDetail;
@@ -16,8 +13,6 @@ interface TripStatsCardProps {
 export function TripStatsCard({ trip }: TripStatsCardProps) {
   const { stats } = useLocale().trips;
   const { formatDuration, formatMass, formatSpeed } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WINDOW_WIDTH;
   const items = [
     { label: stats.time, value: formatDuration(trip.durationS) },
     { label: stats.average, value: formatSpeed(trip.averageSpeedKmh) },
@@ -33,13 +28,11 @@ export function TripStatsCard({ trip }: TripStatsCardProps) {
 
   return (
     <Card>
-      <Row justify="space-between" isWrapping>
+      <StatGrid>
         {items.map((item) => (
-          <View key={item.label} style={isNarrow && styles.halfWidth}>
-            <Stat {...item} variant="bodyStrong" />
-          </View>
+          <Stat key={item.label} {...item} variant="bodyStrong" />
         ))}
-      </Row>
+      </StatGrid>
       <Divider />
       <Row>
         <Icon
@@ -56,6 +49,5 @@ export function TripStatsCard({ trip }: TripStatsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { flexBasis: '40%', flexGrow: 1 },
   note: { flex: 1 },
 });

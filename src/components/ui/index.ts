@@ -31,6 +31,7 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './StaleDataNotice';
 export * from './Stat';
+export * from './StatGrid';
 export * from './SubmitButton';
 export * from './SwitchRow';
 export * from './Text';
