@@ -43,6 +43,7 @@ export function RewardsScreen() {
           icon="help-circle-outline"
           accessibilityLabel={rewards.earn.title}
           onPress={() => router.push('/earn')}
+          style={styles.helpButton}
         />
       }
     >
@@ -94,6 +95,8 @@ export function RewardsScreen() {
 }
 
 const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the screen padding.
+  helpButton: { marginRight: -spacing.md },
   // The chips' touch targets are taller than the chips.
   header: { marginBottom: -spacing.xs },
   // Cells have a fixed width, so that the last card of an odd count does not stretch.

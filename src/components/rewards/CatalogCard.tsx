@@ -37,7 +37,7 @@ export function CatalogCard({ item, balance, onPress }: CatalogCardProps) {
     >
       <ItemImage item={item} isDimmed={isSoldOut} style={styles.image} />
       <Column gap="xxs" style={styles.body}>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {item.partnerName}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2}>

@@ -35,7 +35,7 @@ export function CouponCard({ coupon, onPress }: CouponCardProps) {
       />
       <Column isFlexible gap="xxs">
         <Text variant="bodyStrong">{item.title}</Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {origin}
         </Text>
         <Row gap="xs">
