@@ -31,7 +31,7 @@ export function TripsScreen() {
       isTab
       title={common.tabs.trips}
       headerActions={
-        <Pill label={trips.report} icon="stats-chart" onPress={() => router.push('/report')} />
+        <Pill label={trips.report} icon="bar-chart" onPress={() => router.push('/report')} />
       }
     >
       <PagedList

@@ -22,7 +22,7 @@ export function EventNewsRow({ isEnabled }: EventNewsRowProps) {
   return (
     <ListGroup>
       <SwitchRow
-        icon="sparkles-outline"
+        icon="flag-outline"
         title={settings.eventNews}
         subtitle={settings.eventNewsHint}
         value={setEventNews.isPending ? setEventNews.variables : isEnabled}

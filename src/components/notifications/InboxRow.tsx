@@ -9,9 +9,9 @@ import { UnreadDot } from './UnreadDot';
 
 const ICON_BY_KIND: Record<InboxMessage['kind'], { name: IconName; color: ColorName }> = {
   announcement: { name: 'megaphone', color: 'primaryText' },
-  community: { name: 'chatbubble', color: 'transit' },
+  community: { name: 'chatbubbles', color: 'transit' },
   coupon: { name: 'ticket', color: 'positive' },
-  event: { name: 'sparkles', color: 'caution' },
+  event: { name: 'flag', color: 'positive' },
   invite: { name: 'people', color: 'primaryText' },
   quiz: { name: 'trophy', color: 'caution' },
   support: { name: 'mail', color: 'transit' },

@@ -9,7 +9,7 @@ export const notifications = {
     announcement: 'Notices',
     community: 'Community',
     coupon: 'Coupons',
-    event: 'Events and benefits',
+    event: 'Events',
     invite: 'Invites',
     quiz: 'Quiz',
     support: 'Support',
