@@ -6,6 +6,7 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.app import DevSettings
 from dev.databases import (
+    connect_to_maintenance_database,
     create_database_if_missing,
     drop_database,
     get_database_url,
@@ -22,6 +23,14 @@ from tests.fakes import FixedClock
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_sessionstart():
+    """Report an unreachable PostgreSQL once, instead of as an error in every test."""
+    try:
+        connect_to_maintenance_database(get_database_url()).close()
+    except SystemExit as error:
+        raise pytest.UsageError(error.code) from None
 
 
 @pytest.fixture(scope="session")
