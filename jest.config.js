@@ -7,7 +7,8 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a screen transforms the whole app.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,

@@ -1,5 +1,6 @@
 import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 import { randomInt } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 
 import { findChromiumPath } from './e2e/support/chromium';
 import type { TextSizeOptions } from './e2e/support/scaleText';
@@ -23,6 +24,8 @@ function defineScreenshotProject(
 export default defineConfig<TextSizeOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  // Each worker runs a browser and a server with its own database connections.
+  workers: Math.min(Math.ceil(availableParallelism() / 2), 4),
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 180_000,

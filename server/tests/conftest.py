@@ -46,6 +46,8 @@ def database_url():
 def settings(database_url, tmp_path):
     return DevSettings(
         database_url=database_url,
+        # Four pytest workers must fit in the default max_connections of 100.
+        database_pool_size=10,
         media_directory=tmp_path / "media",
         sms_hourly_limit_per_address=60,
     )

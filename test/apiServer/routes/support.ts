@@ -1,5 +1,5 @@
 import type { Ticket } from '../../../src/api/support';
-import type { ApiServer } from '../createApiServer';
+import { Refusal, type ApiServer } from '../createApiServer';
 
 export function addSupportRoutes(server: ApiServer): void {
   const tickets: Ticket[] = [];
@@ -8,5 +8,9 @@ export function addSupportRoutes(server: ApiServer): void {
     return tickets[0];
   });
   server.handle('get', '/support', () => ({ items: tickets, nextCursor: null }));
-  server.handle('get', '/support/{id}', ({ path }) => tickets.find(({ id }) => id === path.id));
+  server.handle('get', '/support/{id}', ({ path }) => {
+    const ticket = tickets.find(({ id }) => id === path.id);
+    if (!ticket) throw new Refusal(404, 'not_found', "We couldn't find that.");
+    return ticket;
+  });
 }
