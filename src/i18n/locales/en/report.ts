@@ -22,7 +22,7 @@ export const report = {
     custom: (value: string) => `${value} the period before`,
   },
   chartSummary: (title: string, values: string[]) => `${title} by day. ${values.join(', ')}`,
-  scoreRange: (lowest: number, highest: number) => `Low ${lowest} · High ${highest}`,
+  scoreRange: (lowest: number, highest: number) => `Low ${lowest} · High\u00a0${highest}`,
   noTripsOnDay: 'No trips on this day',
   noCarTrips: 'Only car trips get a safety score.',
   eventRates: 'Driving events per 100 km',

@@ -24,7 +24,7 @@ export const report: Locale['report'] = {
     custom: (value) => `이전 기간 ${value}`,
   },
   chartSummary: (title, values) => `날짜별 ${title}. ${values.join(', ')}`,
-  scoreRange: (lowest, highest) => `최저 ${lowest} · 최고 ${highest}`,
+  scoreRange: (lowest, highest) => `최저 ${lowest} · 최고\u00a0${highest}`,
   noTripsOnDay: '이날은 이동 기록이 없어요',
   noCarTrips: '안전 점수는 운전할 때만 매겨져요.',
   eventRates: '100 km당 위험 운전',
