@@ -32,7 +32,7 @@ it('resumes paused tracking', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Resume: Tracking' }));
 
-  expect(await screen.findByText('Ready')).toBeVisible();
+  expect(await screen.findByText('Ready to track')).toBeVisible();
 });
 
 it('reports a server that does not answer although the phone is online', async () => {

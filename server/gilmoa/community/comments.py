@@ -25,7 +25,7 @@ from gilmoa.users.models import User
 NEW_COMMENT_TITLE = LocalizedText(en="New comment", ko="새 댓글")
 # It does not quote the comment, which can be deleted or hidden later.
 NEW_COMMENT_BODY = LocalizedText(
-    en="{nickname} commented on your post.", ko="{nickname} 님이 내 글에 댓글을 남겼어요."
+    en="{nickname} commented on your post.", ko="{nickname}님이 내 글에 댓글을 남겼어요."
 )
 
 

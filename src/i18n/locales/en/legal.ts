@@ -31,7 +31,7 @@ export const legal = {
       },
       {
         heading: 'Community',
-        text: 'You keep the rights to what you post and allow us to show it in Gilmoa. Abuse, hate, spam, sexual content and other people’s personal details are not allowed. We hide content that breaks these rules, and you can report it or block its author.',
+        text: "You keep the rights to what you post and allow us to show it in Gilmoa. Abuse, hate, spam, sexual content and other people's personal details are not allowed. We hide content that breaks these rules, and you can report it or block its author.",
       },
       {
         heading: 'Leaving',
@@ -61,7 +61,7 @@ export const legal = {
       },
       {
         heading: 'What others see',
-        text: 'Other members see your nickname, posts and comments, never your phone number. Location and camera details are removed from photos. Anyone who is given a photo’s link can open it until the post is deleted or hidden. A friend whose invite code you used sees your nickname.',
+        text: "Other members see your nickname, posts and comments, never your phone number. Location and camera details are removed from photos. Anyone who is given a photo's link can open it until the post is deleted or hidden. A friend whose invite code you used sees your nickname.",
       },
       {
         heading: 'Who else is involved',

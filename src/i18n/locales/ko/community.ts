@@ -67,7 +67,7 @@ export const community: Locale['community'] = {
   actions: {
     post: {
       menu: '신고 또는 차단',
-      by: (nickname) => `${nickname} 님의 글`,
+      by: (nickname) => `${nickname}님의 글`,
       report: '글 신고',
       delete: '글 삭제',
       deleteTitle: '이 글을 삭제할까요?',
@@ -75,7 +75,7 @@ export const community: Locale['community'] = {
     },
     comment: {
       menu: '댓글 메뉴',
-      by: (nickname) => `${nickname} 님의 댓글`,
+      by: (nickname) => `${nickname}님의 댓글`,
       report: '댓글 신고',
       delete: '댓글 삭제',
       deleteTitle: '이 댓글을 삭제할까요?',
@@ -85,11 +85,11 @@ export const community: Locale['community'] = {
     deleted: '삭제했어요',
     reported: '신고가 접수됐어요. 확인해 볼게요.',
     block: '차단',
-    blockMember: (nickname) => `${nickname} 님 차단`,
-    blockTitle: (nickname) => `${nickname} 님을 차단할까요?`,
+    blockMember: (nickname) => `${nickname}님 차단`,
+    blockTitle: (nickname) => `${nickname}님을 차단할까요?`,
     blockMessage:
       '서로의 글과 댓글이 보이지 않아요. 상대에게 알림은 가지 않고, 마이 탭에서 해제할 수 있어요.',
-    blocked: (nickname) => `${nickname} 님을 차단했어요`,
+    blocked: (nickname) => `${nickname}님을 차단했어요`,
   },
   report: {
     hint: '어떤 문제가 있나요? 누가 신고했는지는 작성자에게 알리지 않아요.',
@@ -108,8 +108,8 @@ export const community: Locale['community'] = {
     explanation: '차단한 사용자와는 서로의 글과 댓글이 보이지 않아요.',
     blockedOn: (date) => `${date}부터`,
     unblock: '해제',
-    unblockMember: (nickname) => `${nickname} 님 차단 해제`,
-    unblocked: (nickname) => `${nickname} 님 차단을 해제했어요`,
+    unblockMember: (nickname) => `${nickname}님 차단 해제`,
+    unblocked: (nickname) => `${nickname}님 차단을 해제했어요`,
     emptyTitle: '차단한 사용자가 없어요',
     emptyMessage: '글이나 댓글의 메뉴에서 사용자를 차단할 수 있어요.',
   },
