@@ -51,7 +51,7 @@ async def build_trip_page(
     items = [
         TripListItem(
             **dict(TripResponse.model_validate(trip)),
-            thumbnail=_convert_positions(thumbnails.get(trip.id, [])),
+            thumbnail=thumbnails.get(trip.id, []),
         )
         for trip in trips
     ]

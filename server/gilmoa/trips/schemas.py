@@ -10,7 +10,7 @@ from gilmoa.schemas import ApiModel, Timestamp
 from gilmoa.scoring.analysis import RejectionReason
 from gilmoa.scoring.events import EventType
 from gilmoa.scoring.mode import TripMode
-from gilmoa.trips.models import TripState
+from gilmoa.trips.models import Position, TripState
 from gilmoa.users.models import Grade
 
 MAX_BATCH_POINT_COUNT = 1_000
@@ -43,7 +43,7 @@ class ModeChangeRequest(ApiModel):
     mode: TripMode
 
 
-# Not a model: a page of trips has hundreds, and they need no validation.
+# Not a model: a route has hundreds, and they need no validation.
 @dataclass(slots=True)
 class Coordinate:
     lat: float
@@ -66,7 +66,7 @@ class TripResponse(ApiModel):
 
 
 class TripListItem(TripResponse):
-    thumbnail: list[Coordinate]
+    thumbnail: Annotated[list[Position], Field(description="Pairs of latitude and longitude.")]
 
 
 class TripDayTotals(ApiModel):

@@ -15,7 +15,7 @@ export function TripRow({ trip }: TripRowProps) {
   const { formatDistance, formatDuration, formatSignedPoints, formatTimeRange } = useFormatter();
   const router = useRouter();
   const sharedProps = {
-    route: trip.thumbnail,
+    route: trip.thumbnail.map(([lat, lon]) => ({ lat, lon })),
     timeRange: formatTimeRange(trip.startAt, trip.endAt),
     onPress: () => router.push(`/trips/${trip.id}`),
   };

@@ -27,7 +27,7 @@ export function buildTripListItem(overrides: Partial<TripListItem> = {}): TripLi
     ecoScore: 0,
     co2G: 3571,
     pointsAwarded: 36,
-    thumbnail: ROUTE,
+    thumbnail: ROUTE.map(({ lat, lon }) => [lat, lon]),
     ...overrides,
   };
 }
