@@ -12,7 +12,7 @@ import { Button } from './Button';
 import { Column } from './Column';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
-import { StaleDataNotice } from './StaleDataNotice';
+import { hasStaleData, StaleDataNotice } from './StaleDataNotice';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
   query: UseInfiniteQueryResult;
@@ -51,8 +51,7 @@ export function PagedList<Item>({
   }
 
   function renderHeader(): ReactElement | null {
-    const isStale = query.data !== undefined && (!isOnline || query.isRefetchError);
-    if (!header && !isStale) return null;
+    if (!header && !hasStaleData(query, isOnline)) return null;
     return (
       <Column gap="md">
         <StaleDataNotice query={query} />

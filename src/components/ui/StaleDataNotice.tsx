@@ -6,11 +6,15 @@ interface StaleDataNoticeProps {
   query: { data: unknown; isRefetchError: boolean; refetch(): unknown };
 }
 
+export function hasStaleData(query: StaleDataNoticeProps['query'], isOnline: boolean): boolean {
+  return query.data !== undefined && (!isOnline || query.isRefetchError);
+}
+
 /** Says that cached data is shown because the phone is offline or the last refresh failed. */
 export function StaleDataNotice({ query }: StaleDataNoticeProps) {
   const { common } = useLocale();
   const isOnline = useIsOnline();
-  if (query.data === undefined) return null;
+  if (!hasStaleData(query, isOnline)) return null;
   if (!isOnline) {
     return (
       <Notice
@@ -20,7 +24,6 @@ export function StaleDataNotice({ query }: StaleDataNoticeProps) {
       />
     );
   }
-  if (!query.isRefetchError) return null;
   return (
     <Notice
       icon="alert-circle-outline"
