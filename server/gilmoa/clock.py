@@ -5,6 +5,7 @@ from typing import Protocol
 from zoneinfo import ZoneInfo
 
 SEOUL = ZoneInfo("Asia/Seoul")
+SECONDS_PER_HOUR = 3600
 
 
 class Clock(Protocol):

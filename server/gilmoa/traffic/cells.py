@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from gilmoa.clock import SEOUL
+from gilmoa.clock import SECONDS_PER_HOUR, SEOUL
 from gilmoa.scoring.distance import remove_drift
 from gilmoa.scoring.track import FloatArray, Track
 
@@ -12,7 +12,6 @@ from gilmoa.scoring.track import FloatArray, Track
 CELL_SIZE_DEGREES = 0.002
 # The ends of a trip reveal homes and workplaces.
 TRIMMED_DISTANCE_M = 500
-SECONDS_PER_HOUR = 3600
 HOURS_PER_DAY = 24
 HOURS_PER_WEEK = 7 * HOURS_PER_DAY
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gilmoa.clock import SEOUL, get_seoul_date, get_seoul_day_start
+from gilmoa.clock import SECONDS_PER_HOUR, SEOUL, get_seoul_date, get_seoul_day_start
 from gilmoa.pagination import PageRequest, fetch_page
 from gilmoa.scoring.mode import TripMode
 from gilmoa.scoring.points import (
@@ -31,8 +31,6 @@ from gilmoa.trips.schemas import (
     TripResponse,
 )
 from gilmoa.trips.service import get_mode_change_deadline
-
-SECONDS_PER_HOUR = 3600
 
 
 async def build_trip_page(
