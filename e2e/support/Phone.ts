@@ -1,15 +1,8 @@
 import { expect, type APIRequestContext, type Page } from '@playwright/test';
 
-import type { PermissionSnapshot } from '../../src/services/permissions';
+import { GRANTED_PERMISSIONS } from '../../dev/fakes/permissions';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import type { Locale } from '../../src/i18n';
-
-const GRANTED_PERMISSIONS: PermissionSnapshot = {
-  location: { status: 'always', canAskAgain: true },
-  motion: { status: 'granted', canAskAgain: true },
-  notifications: { status: 'granted', canAskAgain: true },
-  isLocationServiceEnabled: true,
-};
 
 /** One installation of the app. */
 export class Phone {
