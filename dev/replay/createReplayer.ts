@@ -36,7 +36,7 @@ export function createReplayer(
     await getTracker().uploadPendingTrips();
   }
 
-  async function replay(recording: Recording): Promise<void> {
+  async function replayRecording(recording: Recording): Promise<void> {
     const entries = listEntries(recording);
     const [firstEntry] = entries;
     if (!firstEntry) throw new Error('The recording has no rows');
@@ -56,10 +56,10 @@ export function createReplayer(
   }
 
   return {
-    replayScenario: (name) => replay(SCENARIOS[name]()),
+    replayScenario: (name) => replayRecording(SCENARIOS[name]()),
     async replayCsv(trackCsv, activityCsv) {
       const activitySamples = activityCsv ? parseActivityCsv(activityCsv) : [];
-      await replay({ fixes: parseTrackCsv(trackCsv), activitySamples });
+      await replayRecording({ fixes: parseTrackCsv(trackCsv), activitySamples });
       // A file can end before the 3 minutes that would end its trip.
       await finishTrip();
     },

@@ -39,7 +39,7 @@ function renderWithPendingTrip(overrides = {}) {
 }
 
 /** Drives north at 36 km/h with one fix per second. */
-async function drive(services, { durationS, startS = 0 }) {
+async function simulateDrive(services, { durationS, startS = 0 }) {
   await act(async () => {
     for (let second = startS; second <= startS + durationS; second++) {
       jest.setSystemTime(TEST_NOW_MS + second * 1000);
@@ -156,7 +156,7 @@ it('does not say that tracking is ready while location is refused', async () => 
 it('shows the distance and the running time of the trip in progress', async () => {
   const { services } = await renderHome();
 
-  await drive(services, { durationS: 120 });
+  await simulateDrive(services, { durationS: 120 });
   await advanceTime(5_000);
 
   expect(screen.getByRole('heading', { name: 'Trip in progress' })).toBeVisible();
@@ -200,9 +200,11 @@ describe('the hint to the first trip', () => {
 
 it('re-renders only the trip card for location fixes', async () => {
   const { services } = await renderHome();
-  await drive(services, { durationS: 120 });
+  await simulateDrive(services, { durationS: 120 });
 
-  const texts = await listRerenderedTexts(() => drive(services, { startS: 121, durationS: 9 }));
+  const texts = await listRerenderedTexts(() =>
+    simulateDrive(services, { startS: 121, durationS: 9 }),
+  );
 
   expect(texts).toEqual([
     'Trip in progress',
@@ -216,7 +218,7 @@ it('re-renders only the trip card for location fixes', async () => {
 
 it('re-renders only the trip timer and the quiz tile for a clock tick', async () => {
   const { services } = await renderHome();
-  await drive(services, { durationS: 120 });
+  await simulateDrive(services, { durationS: 120 });
   await advanceTime(5_000);
 
   const texts = await listRerenderedTexts(() => advanceTime(1_000));
